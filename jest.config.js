@@ -1,0 +1,24 @@
+const ESM_PACKAGES = 'uuid|unicode-segmenter';
+
+/** Rules, formats and the server, driven from Node. Screens run in the client's own projects. */
+const node = {
+    displayName: 'node',
+    testEnvironment: 'node',
+    testMatch: ['<rootDir>/**/*.spec.js'],
+    testPathIgnorePatterns: ['/node_modules/', '/dist/', '<rootDir>/acceptance/'],
+    transform: {
+        '\\.js$': [
+            'babel-jest',
+            {
+                configFile: false,
+                babelrc: false,
+                presets: [['@babel/preset-env', { targets: { node: 'current' } }]],
+            },
+        ],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES})/)`],
+    // Each lookup of a global is slow in Jest's sandbox, and tweetnacl makes millions.
+    sandboxInjectedGlobals: ['Math', 'Float64Array'],
+};
+
+export default { projects: [node], testTimeout: 60_000 };
