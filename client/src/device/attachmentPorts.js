@@ -1,0 +1,2 @@
+/** The ports that only attachments need. */
+export const loadAttachmentPorts = async () => ({});

@@ -1,0 +1,5 @@
+/** A page talks only to the server that sent it. */
+export const serverAddress = {
+    canChange: false,
+    load: async () => window.location.origin,
+};
