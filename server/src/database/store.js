@@ -1,0 +1,153 @@
+import { Batcher } from './batcher.js';
+import { changedFields } from './changed-fields.js';
+import { FORMAT } from './schemas/define.js';
+
+/** A write is acknowledged once it is in the journal, on a majority where there are replicas. */
+export const JOURNALED = { w: 'majority', journal: true };
+const UNJOURNALED = { w: 1, journal: false };
+// A write that has not landed by then is given up, which bounds how late a change can appear.
+const WRITE_TIMEOUT_MS = 10_000;
+
+const didApply = (results, index) => {
+    const update = results.updateResults.get(index);
+    return update
+        ? update.didUpsert || update.modifiedCount > 0
+        : results.deleteResults.get(index).deletedCount > 0;
+};
+
+/**
+ * One collection of documents that are read by id and changed by compare-and-swap on `revision`.
+ * Every race in the server is decided by the one conditional write in `#swap`.
+ */
+export class Store {
+    #reads = new Batcher((entries) => this.#readAll(entries));
+    #changes = new Batcher((entries) => this.#changeAll(entries));
+    #client;
+    #writeConcern;
+
+    constructor(model, { journaled = true } = {}) {
+        // The driver's own collection: Mongoose's casting costs more than the queries do.
+        this.collection = model.db.db.collection(model.collection.name);
+        this.#client = model.db.getClient();
+        this.#writeConcern = journaled ? JOURNALED : UNJOURNALED;
+    }
+
+    /** The document, or null. Callers may share the object, so it must not be changed in place. */
+    async get(id) {
+        return (await this.getMany([id]))[0];
+    }
+
+    getMany(ids) {
+        return this.#reads.add(ids);
+    }
+
+    /**
+     * Applies `edit(document | null, alongside)`, which returns the next document, null to delete
+     * it, or the same one. It may throw, and it runs again if another process wrote first, so it
+     * must be pure. Writes given to `alongside` go just before, in the same journal flush; they
+     * must be harmless if the change itself is then lost.
+     *
+     * Resolves with `{before, after}`. No outcome, not even a refusal or "nothing to do", is
+     * reported until the state that it rests on is durable.
+     */
+    change(id, edit) {
+        return this.#changes.add({ id, edit });
+    }
+
+    /** A write for `alongside`: sets fields of a document, and creates it if need be. */
+    upsert(_id, update) {
+        const $setOnInsert = { format: FORMAT, ...update.$setOnInsert };
+        return this.#write('updateOne', {
+            filter: { _id },
+            update: { ...update, $setOnInsert },
+            upsert: true,
+        });
+    }
+
+    #write(name, fields) {
+        return { namespace: this.collection.namespace, name, ...fields };
+    }
+
+    async #find(ids) {
+        const unique = [...new Set(ids)];
+        const found = await this.collection
+            .find({ _id: { $in: unique } }, { batchSize: unique.length + 1 })
+            .toArray();
+        return new Map(found.map((document) => [document._id, document]));
+    }
+
+    async #readAll(entries) {
+        const found = await this.#find(entries.flatMap(({ request }) => request));
+        for (const { request, resolve } of entries) {
+            resolve(request.map((id) => found.get(id) ?? null));
+        }
+    }
+
+    async #changeAll(entries) {
+        const found = await this.#find(entries.map(({ request }) => request.id));
+        const writes = [];
+        const plans = new Map();
+        for (const entry of entries) {
+            const { id } = entry.request;
+            if (!plans.has(id)) {
+                const stored = found.get(id) ?? null;
+                plans.set(id, { stored, latest: stored, entries: [], reports: [] });
+            }
+            this.#applyEdit(plans.get(id), entry, writes);
+        }
+        for (const [id, plan] of plans) {
+            if (plan.latest !== plan.stored) {
+                plan.writeIndex = writes.push(this.#swap(id, plan.stored, plan.latest)) - 1;
+            }
+        }
+        const results = await this.#commit(writes);
+        const beaten = [];
+        for (const { writeIndex, entries, reports } of plans.values()) {
+            if (writeIndex === undefined || didApply(results, writeIndex)) {
+                reports.forEach((report) => report());
+            } else {
+                beaten.push(...entries);
+            }
+        }
+        return beaten;
+    }
+
+    /** Edits of one document in one batch see each other, and end in one write. */
+    #applyEdit(plan, entry, writes) {
+        const { id, edit } = entry.request;
+        const before = plan.latest;
+        const alongside = [];
+        plan.entries.push(entry);
+        try {
+            const edited = edit(before, (write) => alongside.push(write));
+            const revision = ((before ?? plan.stored)?.revision ?? 0) + 1;
+            const after = edited && edited !== before ? { ...edited, _id: id, revision } : edited;
+            plan.latest = after;
+            writes.push(...alongside);
+            plan.reports.push(() => entry.resolve({ before, after }));
+        } catch (error) {
+            plan.reports.push(() => entry.reject(error));
+        }
+    }
+
+    #swap(_id, stored, latest) {
+        if (!stored) {
+            return this.upsert(_id, { $setOnInsert: latest });
+        }
+        const filter = { _id, revision: stored.revision };
+        return latest
+            ? this.#write('updateOne', { filter, update: changedFields(stored, latest) })
+            : this.#write('deleteOne', { filter });
+    }
+
+    #commit(writes) {
+        // What was read may not be in the journal yet. A write that matches nothing still waits for it.
+        const flush = this.#write('deleteOne', { filter: { _id: '' } });
+        return this.#client.bulkWrite(writes.length ? writes : [flush], {
+            writeConcern: this.#writeConcern,
+            verboseResults: true,
+            ignoreUndefined: true,
+            timeoutMS: WRITE_TIMEOUT_MS,
+        });
+    }
+}
