@@ -1,0 +1,22 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+
+// The real NetInfo runs on top. Android's half knows whether the internet is reachable; iOS's does not.
+const ON_WIFI = { type: 'wifi', isConnected: true, details: {} };
+const NO_NETWORK = { type: 'none', isConnected: false, details: null };
+
+let current = ON_WIFI;
+
+NativeModules.RNCNetInfo = {
+    configure: () => {},
+    getCurrentState: async () => current,
+    addListener: () => {},
+    removeListeners: () => {},
+};
+
+export const network = {
+    /** Changes only what the system reports: open sockets stay open. */
+    report: (isConnected) => {
+        current = isConnected ? ON_WIFI : NO_NETWORK;
+        DeviceEventEmitter.emit('netInfo.networkStatusDidChange', current);
+    },
+};
