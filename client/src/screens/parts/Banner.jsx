@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { Button } from './Button.jsx';
+import { explain } from './explain.js';
+import { GUTTER } from './themes.js';
+
+const TONES = {
+    info: { ground: 'row', ink: 'onSurface', icon: 'information-outline' },
+    warning: { ground: 'warningContainer', ink: 'onWarningContainer', icon: 'alert-outline' },
+    error: { ground: 'errorContainer', ink: 'onErrorContainer', icon: 'alert-circle-outline' },
+};
+
+/** A sentence that stays while it is true. `flush` runs edge to edge; `action` is `{label, onPress, busy}`. */
+export const Banner = ({ tone = 'info', icon, action, flush, children }) => {
+    const { colors } = useTheme();
+    const look = TONES[tone];
+    const color = colors[look.ink];
+    return (
+        <View
+            role={tone === 'info' ? undefined : 'alert'}
+            style={[styles.banner, !flush && styles.card, { backgroundColor: colors[look.ground] }]}
+        >
+            <View style={styles.sentence}>
+                <Icon source={icon ?? look.icon} size={20} color={color} />
+                <Text variant="bodyMedium" style={[styles.text, { color }]}>
+                    {children}
+                </Text>
+            </View>
+            {action && (
+                <Button
+                    mode="text"
+                    textColor={color}
+                    busy={action.busy}
+                    onPress={action.onPress}
+                    style={styles.action}
+                >
+                    {action.label}
+                </Button>
+            )}
+        </View>
+    );
+};
+
+/** Says why an action failed. Draws nothing without an error. */
+export const Problem = ({ error, ...props }) =>
+    error ? (
+        <Banner tone="error" {...props}>
+            {explain(error)}
+        </Banner>
+    ) : null;
+
+const styles = StyleSheet.create({
+    banner: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        paddingHorizontal: GUTTER,
+    },
+    card: { borderRadius: 12 },
+    sentence: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', gap: 12, paddingVertical: 10 },
+    text: { flex: 1 },
+    action: { marginRight: -8 },
+});

@@ -1,0 +1,30 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { StatusBar } from 'expo-status-bar';
+import { PaperProvider } from 'react-native-paper';
+
+import { SnackbarHost } from './Snackbar.jsx';
+import { THEMES } from './themes.js';
+
+// An icon is a private-use letter, which a screen reader would spell out before each label.
+const SETTINGS = {
+    icon: ({ name, color, size }) => (
+        <MaterialDesignIcons
+            aria-hidden
+            name={name}
+            color={color}
+            size={size}
+            style={{ width: size, height: size, lineHeight: size }}
+        />
+    ),
+};
+
+/** Gives everything inside it a theme and a snackbar. */
+export const Look = ({ themeId, children }) => {
+    const theme = THEMES[themeId] ?? THEMES.default;
+    return (
+        <PaperProvider theme={theme} settings={SETTINGS}>
+            <StatusBar style={theme.dark ? 'light' : 'dark'} />
+            <SnackbarHost>{children}</SnackbarHost>
+        </PaperProvider>
+    );
+};
