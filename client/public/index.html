@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+        />
+        <meta name="description" content="Encrypted messages that can be read once." />
+        <!-- A browser's translator would send an opened message to its maker. -->
+        <meta name="google" content="notranslate" />
+        <title>Mayfly</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+            }
+            /* Rows run edge to edge, so a ring outside them would be cut off. */
+            :focus-visible {
+                outline-offset: -2px;
+            }
+            /* Fields show focus by their own border. */
+            input:focus-visible,
+            textarea:focus-visible {
+                outline: none;
+            }
+            /* React Native Web's multi-line input does not grow by itself. */
+            textarea[rows='1'] {
+                field-sizing: content;
+            }
+        </style>
+    </head>
+    <body translate="no">
+        <noscript>Mayfly seals and opens messages in your browser, so it needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>
