@@ -21,4 +21,9 @@ const node = {
     sandboxInjectedGlobals: ['Math', 'Float64Array'],
 };
 
-export default { projects: [node], testTimeout: 60_000 };
+export default {
+    projects: [node],
+    globalSetup: '<rootDir>/testing/jest-setup.js',
+    globalTeardown: '<rootDir>/testing/jest-teardown.js',
+    testTimeout: 60_000,
+};
