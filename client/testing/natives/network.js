@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
-// The real NetInfo runs on top. Android's half knows whether the internet is reachable; iOS's does not.
+// The real NetInfo runs on top of this.
 const ON_WIFI = { type: 'wifi', isConnected: true, details: {} };
 const NO_NETWORK = { type: 'none', isConnected: false, details: null };
 
