@@ -1,0 +1,58 @@
+import crypto from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import { chooseCipher } from '@mayfly/protocol/sealing/cipher';
+
+const createSignal = () => {
+    const listeners = new Set();
+    return {
+        subscribe: (listener) => {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    };
+};
+
+/** A storage port in memory. `beforeWrite(changes)` may throw, to play a full disk or a crash. */
+export const createMemoryStore = (values = {}) => {
+    const store = {
+        values: { ...values },
+        beforeWrite: () => {},
+        readAll: async () => ({ ...store.values }),
+        write: async (changes) => {
+            await store.beforeWrite(changes);
+            for (const [name, value] of Object.entries(changes)) {
+                if (value === null) {
+                    delete store.values[name];
+                } else {
+                    store.values[name] = value;
+                }
+            }
+        },
+        clear: async () => {
+            store.values = {};
+        },
+    };
+    return store;
+};
+
+/** What a phone would provide, for running the real client rules in Node. */
+export const createHeadlessPorts = ({ platform = 'ios', supportsShield = true, cipher } = {}) => {
+    const screenshots = createSignal();
+    const notifications = [];
+    return {
+        records: createMemoryStore(),
+        secrets: createMemoryStore(),
+        cipher: cipher ?? chooseCipher(crypto, { pause: () => setImmediate() }),
+        deviceInfo: { platform, appVersion: '1.0.0', supportsShield },
+        shield: {
+            raise: async () => ({ lower: () => {} }),
+            onScreenshot: screenshots.subscribe,
+            takeScreenshot: screenshots.emit,
+        },
+        push: { notifications, register: () => {}, notify: (notice) => notifications.push(notice) },
+        connectivity: createSignal(),
+        appActivity: createSignal(),
+    };
+};
