@@ -56,47 +56,43 @@ export const createAccount = (life, { connection, directory, keyring, sync, ente
         registerDevice,
         onUnauthorized: () => wipe(session()?.deviceId ? leavingReason : null),
 
-        actions: {
-            /** Resolves to the address in its clean form. */
-            requestCode: async (typedEmail) => {
-                const request = parse(requests.requestCode, { email: typedEmail });
-                await api.requestCode(request);
-                return request.email;
-            },
-
-            signIn: async (typedEmail, typedCode) => {
-                const request = parse(requests.verifyCode, { email: typedEmail, code: typedCode });
-                // A code works once, so the token that it bought is kept for another try.
-                if (session()?.email !== request.email) {
-                    const { token } = await api.verifyCode(request);
-                    await secrets.write({ identity: null });
-                    await secrets.write({ session: { token, email: request.email } });
-                }
-                await registerDevice();
-            },
-
-            /** `changes` are `{displayName?, themeId?}`. */
-            updateProfile: (changes) =>
-                inTurn(async () => {
-                    const { user } = await api.updateProfile(
-                        parse(requests.updateProfile, changes),
-                    );
-                    await directory.putUser(user);
-                }),
-
-            /** Removes another device. At the device limit, that also finishes signing in. */
-            removeDevice: async (id) => {
-                await api.removeDevice(id);
-                await (session().deviceId ? sync.now() : registerDevice());
-            },
-
-            signOut: () =>
-                leave(null, () => session()?.deviceId && api.removeDevice(session().deviceId)),
-
-            /** Signing out with no server: the keys go now, and the device stays listed until removed. */
-            eraseThisDevice: () => wipe(null),
-
-            deleteAccount: () => leave('deleted', api.deleteAccount),
+        /** Resolves to the address in its clean form. */
+        requestCode: async (typedEmail) => {
+            const request = parse(requests.requestCode, { email: typedEmail });
+            await api.requestCode(request);
+            return request.email;
         },
+
+        signIn: async (typedEmail, typedCode) => {
+            const request = parse(requests.verifyCode, { email: typedEmail, code: typedCode });
+            // A code works once, so the token that it bought is kept for another try.
+            if (session()?.email !== request.email) {
+                const { token } = await api.verifyCode(request);
+                await secrets.write({ identity: null });
+                await secrets.write({ session: { token, email: request.email } });
+            }
+            await registerDevice();
+        },
+
+        /** `changes` are `{displayName?, themeId?}`. */
+        updateProfile: (changes) =>
+            inTurn(async () => {
+                const { user } = await api.updateProfile(parse(requests.updateProfile, changes));
+                await directory.putUser(user);
+            }),
+
+        /** Removes another device. At the device limit, that also finishes signing in. */
+        removeDevice: async (id) => {
+            await api.removeDevice(id);
+            await (session().deviceId ? sync.now() : registerDevice());
+        },
+
+        signOut: () =>
+            leave(null, () => session()?.deviceId && api.removeDevice(session().deviceId)),
+
+        /** Signing out with no server: the keys go now, and the device stays listed until removed. */
+        eraseThisDevice: () => wipe(null),
+
+        deleteAccount: () => leave('deleted', api.deleteAccount),
     };
 };

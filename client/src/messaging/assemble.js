@@ -7,17 +7,21 @@ import { createConversations } from './conversations.js';
 import { createDelivery } from './delivery.js';
 import { createDirectory } from './directory.js';
 import { createKeyring } from './keyring.js';
+import { createLinks } from './links.js';
 import { createMailbox } from './mailbox.js';
 import { createOpening } from './opening.js';
 import { createOutbox } from './outbox.js';
+import { createPremium } from './premium.js';
 import { createReading } from './reading.js';
 import { createReceipts } from './receipts.js';
+import { createSupport } from './support.js';
 import { createSync } from './sync.js';
 import { createTrust } from './trust.js';
 
 /** Builds the rules for one life. `enter` starts them for a registered device. */
 export const assemble = (life, { store, wipe }) => {
-    const parts = { store, wipe };
+    const enterListeners = [];
+    const parts = { store, wipe, onEnter: (listener) => enterListeners.push(listener) };
     parts.connection = createConnection(life, {
         onUnauthorized: () => parts.account.onUnauthorized(),
     });
@@ -34,6 +38,9 @@ export const assemble = (life, { store, wipe }) => {
     parts.reading = createReading(life, parts);
     parts.contacts = createContacts(parts);
     parts.conversations = createConversations(life, parts);
+    parts.premium = createPremium(life, parts);
+    parts.support = createSupport(life, parts);
+    parts.links = createLinks(life, parts);
 
     parts.enter = async () => {
         life.set({ deviceId: life.secrets.get('session').deviceId, signedOutReason: null });
@@ -41,6 +48,7 @@ export const assemble = (life, { store, wipe }) => {
         await parts.outbox.load();
         parts.mailbox.end(parts.receipts.messageIds());
         startCache(life, parts);
+        enterListeners.forEach((listener) => listener());
         parts.sync.start();
         parts.connection.openSocket();
         life.ports.push.register();

@@ -1,4 +1,4 @@
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { byId, byTime } from './collections.js';
 import { peopleIn, phaseFor } from './directory.js';
 import { deletions } from './savedValues.js';

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { offline } from './failures.js';
 import { createWorker } from './worker.js';
 

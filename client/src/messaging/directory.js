@@ -1,4 +1,4 @@
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { byId, without } from './collections.js';
 
 /**

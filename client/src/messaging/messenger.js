@@ -1,10 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { assemble } from './assemble.js';
 import { asRefusal } from './failures.js';
 import { createLife } from './life.js';
 import { INITIAL_STATE } from './state.js';
+
+const PUBLIC_PARTS = [
+    'account',
+    'contacts',
+    'conversations',
+    'links',
+    'outbox',
+    'premium',
+    'reading',
+    'support',
+    'trust',
+];
 
 /**
  * The whole client without its screens. `ports` are `network`, `records`, `secrets`, `cipher`,
@@ -61,7 +73,7 @@ export const createMessenger = (ports) => {
         }
     };
 
-    return {
+    const messenger = {
         store,
         serverUrl: ports.network.serverUrl,
         /** Also tries again after `failed`. */
@@ -76,25 +88,10 @@ export const createMessenger = (ports) => {
             }
         },
         setInView: (id) => parts.alerts.setInView(id),
-
-        // A wipe replaces all of these, so callers look them up each time.
-        get account() {
-            return parts.account.actions;
-        },
-        get contacts() {
-            return parts.contacts;
-        },
-        get conversations() {
-            return parts.conversations;
-        },
-        get outbox() {
-            return parts.outbox;
-        },
-        get reading() {
-            return parts.reading;
-        },
-        get trust() {
-            return parts.trust;
-        },
     };
+    // A wipe replaces the parts, so each is looked up when it is used.
+    for (const name of PUBLIC_PARTS) {
+        Object.defineProperty(messenger, name, { get: () => parts[name] });
+    }
+    return messenger;
 };

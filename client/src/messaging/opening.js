@@ -5,7 +5,7 @@ import { openBody } from '@mayfly/protocol/sealing/body';
 import { openEnvelope } from '@mayfly/protocol/sealing/envelope';
 import { v4 as newId } from 'uuid';
 
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { failure, offline } from './failures.js';
 import { deletions } from './savedValues.js';
 

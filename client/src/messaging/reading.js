@@ -2,7 +2,7 @@ import { READER_IDLE_MS } from '@mayfly/protocol/limits';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { asRefusal } from './failures.js';
 
 const WIPED = { content: null, progress: null, idleUntil: null, error: null };

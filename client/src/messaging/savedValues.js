@@ -1,4 +1,4 @@
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { failure } from './failures.js';
 
 const FORMAT_VERSION = 1;
@@ -38,7 +38,7 @@ export const createSavedValues = (port, hasEnded) => {
         }
     };
 
-    const usePort = async (work) => {
+    const viaPort = async (work) => {
         // Work left over from before a wipe must neither write nor go on.
         if (hasEnded()) {
             throw failure('stopped');
@@ -55,7 +55,7 @@ export const createSavedValues = (port, hasEnded) => {
 
     return {
         load: async () => {
-            for (const [name, text] of Object.entries(await usePort(() => port.readAll()))) {
+            for (const [name, text] of Object.entries(await viaPort(() => port.readAll()))) {
                 remember(name, decode(text));
             }
         },
@@ -70,7 +70,7 @@ export const createSavedValues = (port, hasEnded) => {
             const entries = Object.entries(changes);
             if (entries.length > 0) {
                 const encoded = entries.map(([name, value]) => [name, encode(value)]);
-                await usePort(() => port.write(Object.fromEntries(encoded)));
+                await viaPort(() => port.write(Object.fromEntries(encoded)));
                 entries.forEach(([name, value]) => remember(name, value));
             }
         },

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@mayfly/protocol/limits';
 
-import { log } from '../log.js';
+import { log } from '../logger.js';
 import { isPassing } from './failures.js';
 
 const FIRST_RETRY_MS = 400;

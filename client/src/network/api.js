@@ -1,3 +1,8 @@
+import { createAttachmentsApi } from './attachmentsApi.js';
+import { createBillingApi } from './billingApi.js';
+import { createLinksApi } from './linksApi.js';
+import { createSupportApi } from './supportApi.js';
+
 const part = encodeURIComponent;
 
 /** One function an endpoint. */
@@ -24,4 +29,9 @@ export const createApi = (request) => ({
         request('DELETE', `/conversations/${part(id)}/members/${part(userId)}`),
 
     sync: (params) => request('GET', '/sync', { params }),
+
+    ...createAttachmentsApi(request),
+    ...createBillingApi(request),
+    ...createLinksApi(request),
+    ...createSupportApi(request),
 });

@@ -1,0 +1,1 @@
+export const createLinks = (_life, _parts) => ({});

@@ -1,0 +1,1 @@
+export const createPremium = (_life, _parts) => ({});

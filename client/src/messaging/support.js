@@ -1,0 +1,1 @@
+export const createSupport = (_life, _parts) => ({});

@@ -1,0 +1,1 @@
+export const createSupportApi = (_request) => ({});
