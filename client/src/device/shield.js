@@ -1,6 +1,25 @@
 import * as ScreenCapture from 'expo-screen-capture';
+import { AppState } from 'react-native';
+
+import { log } from '../logger';
+
+// Long enough for the screen that follows Reader to be drawn.
+const REDRAW_MS = 250;
 
 let raisedSoFar = 0;
+
+// An app in the background draws nothing, so the switcher still holds Reader's last frame.
+const afterRedraw = (then) => {
+    const isInFront = () => AppState.currentState === 'active';
+    if (isInFront()) {
+        setTimeout(() => (isInFront() ? then() : afterRedraw(then)), REDRAW_MS);
+        return;
+    }
+    const waiting = AppState.addEventListener('change', () => {
+        waiting.remove();
+        afterRedraw(then);
+    });
+};
 
 /** Blanks this app in screenshots, recordings and Android's app switcher. */
 export const shield = {
@@ -12,7 +31,11 @@ export const shield = {
         raisedSoFar += 1;
         const key = `reader-${raisedSoFar}`;
         await ScreenCapture.preventScreenCaptureAsync(key);
-        return { lower: () => ScreenCapture.allowScreenCaptureAsync(key) };
+        const allow = () =>
+            ScreenCapture.allowScreenCaptureAsync(key).catch((error) =>
+                log.warn('The shield stayed up', error),
+            );
+        return { lower: () => afterRedraw(allow) };
     },
 
     onScreenshot: (callback) => {
