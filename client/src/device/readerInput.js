@@ -4,6 +4,9 @@ import { AccessibilityInfo } from 'react-native';
 /** Keeps a wrapped line on one line, with its spaces. */
 export const ONE_LINE = { numberOfLines: 1, ellipsizeMode: 'clip' };
 
+/** A message's direction is its own, so a phone set to Arabic must not mirror it once more. */
+export const UNMIRRORED = { direction: 'ltr' };
+
 /** Props for Reader's root. A phone's Text cannot be selected unless it asks to be. */
 export const useGuard = (onTouch) => ({
     onTouchStart: () => onTouch(),

@@ -6,6 +6,8 @@ import { steerCursor } from './dom/steerCursor.js';
 // Here `numberOfLines` would collapse runs of spaces, which may be part of a password.
 export const ONE_LINE = { style: { whiteSpace: 'pre' } };
 
+export const UNMIRRORED = {};
+
 export const useGuard = (onTouch) => {
     useLayoutEffect(() => guardPage(onTouch), [onTouch]);
     return {};

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useGuard, useScreenReader } from '../device/readerInput';
+import { UNMIRRORED, useGuard, useScreenReader } from '../device/readerInput';
 import { selectNameOf } from '../messaging/views/people.js';
 import { useMessenger, useMessengerState } from './parts/messenger.jsx';
 import { COLUMN_WIDTH } from './parts/themes.js';
@@ -110,5 +110,5 @@ export const Reader = ({ navigation, route }) => {
 const styles = StyleSheet.create({
     screen: { flex: 1, alignItems: 'center', backgroundColor: READER_THEME.colors.background },
     column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
-    body: { flex: 1 },
+    body: { ...UNMIRRORED, flex: 1 },
 });

@@ -70,6 +70,6 @@ export const MaskedText = ({ text, textStyle, hidden, zoomButton, onUse }) => {
 };
 
 const styles = StyleSheet.create({
-    viewport: { flex: 1, overflow: 'hidden', direction: 'ltr' },
+    viewport: { flex: 1, overflow: 'hidden' },
     step: { width: 56 },
 });

@@ -33,4 +33,4 @@ export const ShieldedText = ({ text, textStyle, hidden, zoomButton, onUse }) => 
     );
 };
 
-const styles = StyleSheet.create({ page: { padding: 20, direction: 'ltr' } });
+const styles = StyleSheet.create({ page: { padding: 20 } });

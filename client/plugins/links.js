@@ -1,0 +1,2 @@
+/** The messaging extension and the voice assistant. */
+module.exports = (config) => config;
