@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { KEY_REFILL_AT } from '@mayfly/protocol/limits';
 
 import { createMessenger } from '../client/src/messaging/messenger.js';
+import { unaccepted } from '../client/src/messaging/pins.js';
 import { selectTimeline } from '../client/src/messaging/views/timeline.js';
 import { createHeadlessPorts } from './headlessPorts.js';
 import { createLine } from './line.js';
 
 // Only a failing test waits this long.
 const PATIENCE_MS = 45_000;
+const POLL_MS = 5;
 const running = new Set();
 
 /** Resolves to the first truthy `predicate(state)` of a zustand store. */
@@ -30,6 +33,18 @@ export const until = (store, predicate, patienceMs = PATIENCE_MS) =>
         const unsubscribe = store.subscribe(check);
         check(store.getState());
     });
+
+/** For what no store announces. It looks only after work that is under way has had a turn. */
+const poll = async (isDone) => {
+    const gaveUp = new Error(`Gave up waiting for ${isDone}`);
+    const deadline = performance.now() + PATIENCE_MS;
+    do {
+        await sleep(POLL_MS);
+        if (performance.now() > deadline) {
+            throw gaveUp;
+        }
+    } while (!isDone());
+};
 
 const findMessage = ({ messages }, id) => Object.values(messages).find((each) => each[id])?.[id];
 
@@ -81,20 +96,38 @@ export const createClient = (server, { ports: extraPorts, ...options } = {}) => 
             return content;
         },
 
-        /** Resolves once this device has synced, and owes the server nothing. */
+        untilNothingIsOwed: () =>
+            poll(
+                () =>
+                    !Object.keys(ports.records.values).some((name) =>
+                        /^(receipt:|keyUpload)/.test(name),
+                    ),
+            ),
+
+        untilCached: (conversationId) =>
+            poll(() => ports.records.values[`conversation:${conversationId}`]),
+
+        /** Resolves once this device is online, has synced, and owes the server nothing. */
         settle: async () => {
-            const owes = () =>
-                Object.keys(ports.records.values).some((name) =>
-                    /^(receipt:|keyUpload)/.test(name),
-                );
-            const deadline = Date.now() + PATIENCE_MS;
-            do {
-                await client.until(({ connection }) => connection === 'online');
-                await new Promise((resolve) => setTimeout(resolve, 2));
-            } while (owes() && Date.now() < deadline);
+            await client.until(({ connection }) => connection === 'online');
+            await client.untilNothingIsOwed();
             await messenger.refresh();
             await client.until(({ keysLeft }) => keysLeft > KEY_REFILL_AT);
+            await client.untilNothingIsOwed();
         },
+
+        /** Taps "accept" on every new device that this one has been told of. */
+        acceptNewDevices: async () => {
+            for (const userId of Object.keys(state().trust)) {
+                await messenger.trust.accept(userId, unaccepted(state().trust[userId]));
+            }
+        },
+
+        /** A copy of all that the device has stored. */
+        storage: () => ({
+            records: { ...ports.records.values },
+            secrets: { ...ports.secrets.values },
+        }),
 
         /** As if the app were killed: nothing under way gets to finish. */
         stop: () => {
