@@ -1,11 +1,29 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getConnectionToken } from '@nestjs/mongoose';
 
-import { allowances, secrets } from './schemas/housekeeping.js';
+import { contacts } from './schemas/contact.js';
+import { audiences, conversations } from './schemas/conversation.js';
+import { allowances, chores, codes, removals, secrets } from './schemas/housekeeping.js';
+import { keyRings, pastKeys } from './schemas/key-ring.js';
+import { bodies, messages } from './schemas/message.js';
 import { users } from './schemas/user.js';
 import { Store } from './store.js';
 
-const COLLECTIONS = [allowances, secrets, users];
+const COLLECTIONS = [
+    allowances,
+    audiences,
+    bodies,
+    chores,
+    codes,
+    contacts,
+    conversations,
+    keyRings,
+    messages,
+    pastKeys,
+    removals,
+    secrets,
+    users,
+];
 // The first version with the `bulkWrite` command, which reports each write's own result.
 const MIN_MONGODB_VERSION = 8;
 

@@ -7,3 +7,5 @@ export const isOutage = (error) =>
     (error instanceof MongoError && !(error instanceof MongoInvalidArgumentError)) ||
     error instanceof mongoose.Error.MongooseServerSelectionError ||
     /buffering timed out/.test(error?.message);
+
+export const isDuplicate = (error) => error?.code === 11000;

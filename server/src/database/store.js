@@ -7,6 +7,7 @@ export const JOURNALED = { w: 'majority', journal: true };
 const UNJOURNALED = { w: 1, journal: false };
 // A write that has not landed by then is given up, which bounds how late a change can appear.
 const WRITE_TIMEOUT_MS = 10_000;
+const WALK_BATCH = 200;
 
 const didApply = (results, index) => {
     const update = results.updateResults.get(index);
@@ -37,8 +38,8 @@ export class Store {
         return (await this.getMany([id]))[0];
     }
 
-    getMany(ids) {
-        return this.#reads.add(ids);
+    async getMany(ids) {
+        return ids.length ? this.#reads.add(ids) : [];
     }
 
     /**
@@ -54,6 +55,13 @@ export class Store {
         return this.#changes.add({ id, edit });
     }
 
+    /** Outside any batch, for a document that a unique index may refuse: that would fail the batch. */
+    async insert(_id, fields) {
+        const document = { _id, format: FORMAT, revision: 1, ...fields };
+        await this.collection.insertOne(document);
+        return document;
+    }
+
     /** A write for `alongside`: sets fields of a document, and creates it if need be. */
     upsert(_id, update) {
         const $setOnInsert = { format: FORMAT, ...update.$setOnInsert };
@@ -62,6 +70,29 @@ export class Store {
             update: { ...update, $setOnInsert },
             upsert: true,
         });
+    }
+
+    /** A write for `alongside`. It must raise `revision` if the documents are ever changed by swap. */
+    updateMany(filter, update) {
+        return this.#write('updateMany', { filter, update });
+    }
+
+    deleteDue(now) {
+        return this.collection.deleteMany({ dueAt: { $lte: now } });
+    }
+
+    /** Calls `work` with the matching documents, a batch at a time, so that memory stays flat. */
+    async inBatches(filter, options, work) {
+        let batch = [];
+        for await (const document of this.collection.find(filter, options)) {
+            if (batch.push(document) === WALK_BATCH) {
+                await work(batch);
+                batch = [];
+            }
+        }
+        if (batch.length) {
+            await work(batch);
+        }
     }
 
     #write(name, fields) {

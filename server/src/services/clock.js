@@ -1,5 +1,9 @@
 import { Injectable } from '@nestjs/common';
 
+import { later } from './rules/timing.js';
+
+export { later };
+
 /** All of the server's time comes from here, so that a test can move it. */
 @Injectable()
 export class Clock {
@@ -12,5 +16,3 @@ export class Clock {
         return later(this.now(), ms);
     }
 }
-
-export const later = (date, ms) => new Date(date.getTime() + ms);

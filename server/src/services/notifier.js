@@ -26,6 +26,12 @@ export class Notifier {
         this.#inRooms(deviceIds.map(deviceRoom))?.emit(event, ...payload);
     }
 
+    toOtherDevices(userId, exceptDeviceIds, event, ...payload) {
+        this.#inRooms([userRoom(userId)])
+            ?.except(exceptDeviceIds.map(deviceRoom))
+            .emit(event, ...payload);
+    }
+
     syncUsers(userIds) {
         this.toUsers(userIds, HINTS.syncNeeded);
     }

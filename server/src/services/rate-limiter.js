@@ -78,6 +78,6 @@ export class RateLimiter {
                 this.#leases.delete(key);
             }
         }
-        await this.allowances.collection.deleteMany({ dueAt: { $lte: now } });
+        await this.allowances.deleteDue(now);
     }
 }

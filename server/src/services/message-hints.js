@@ -1,0 +1,76 @@
+import { HINTS } from '@mayfly/protocol/events';
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { Notifier } from './notifier.js';
+import { changedForSender, isLive } from './rules/message-life.js';
+import { messageView, screenshotView } from './rules/views.js';
+
+const deviceIdsOf = (slots) => slots.map(({ deviceId }) => deviceId);
+
+/** Works out from a change to a message who must be told what. */
+@Injectable()
+@Dependencies(Notifier)
+export class MessageHints {
+    constructor(notifier) {
+        this.notifier = notifier;
+    }
+
+    sent(message) {
+        const live = message.slots.filter(isLive);
+        const own = live.filter(({ userId }) => userId === message.senderId);
+        const others = live.filter(({ userId }) => userId !== message.senderId);
+        for (const slots of [own, others].filter(({ length }) => length)) {
+            const view = messageView(message, slots[0].userId, slots[0]);
+            this.notifier.toDevices(deviceIdsOf(slots), HINTS.messageNew, { message: view });
+        }
+    }
+
+    /** A repeated call may follow one that took effect and died before it could tell anyone. */
+    repeated(message, concerns) {
+        this.notifier.syncDevices(deviceIdsOf(message.slots.filter(concerns)));
+    }
+
+    /** `actingDeviceId` knows what became of its own envelope. */
+    changed(before, after, actingDeviceId) {
+        const lost = after.slots.filter(
+            (slot, index) =>
+                !isLive(slot) && isLive(before.slots[index]) && slot.deviceId !== actingDeviceId,
+        );
+        if (lost.length) {
+            this.#lost(after, lost);
+        }
+        if (changedForSender(before, after)) {
+            this.status(after);
+        }
+        for (const screenshot of after.screenshots.slice(before.screenshots.length)) {
+            this.notifier.toUsers(
+                [after.senderId],
+                HINTS.screenshotNotice,
+                screenshotView(after, screenshot),
+            );
+        }
+    }
+
+    status(message) {
+        const { senderId } = message;
+        const copies = message.slots.filter((slot) => slot.userId === senderId && isLive(slot));
+        for (const slot of copies) {
+            this.notifier.toDevices([slot.deviceId], HINTS.messageStatus, {
+                message: messageView(message, senderId, slot),
+            });
+        }
+        this.notifier.toOtherDevices(senderId, deviceIdsOf(copies), HINTS.messageStatus, {
+            message: messageView(message, senderId),
+        });
+    }
+
+    #lost({ _id: messageId, status, senderId }, slots) {
+        if (status === 'retracted') {
+            this.notifier.toDevices(deviceIdsOf(slots), HINTS.messageRetracted, { messageId });
+        } else {
+            const recipients = slots.filter(({ userId }) => userId !== senderId);
+            this.notifier.toDevices(deviceIdsOf(recipients), HINTS.messageGone, { messageId });
+        }
+        this.notifier.syncDevices(deviceIdsOf(slots));
+    }
+}
