@@ -1,1 +1,6 @@
-export const createLinksApi = (_request) => ({});
+export const createLinksApi = (request) => ({
+    createLink: (data) => request('POST', '/links', { data }),
+    checkLink: (id, data) => request('POST', `/links/${id}/check`, { data }),
+    openLink: (id, data) => request('POST', `/links/${id}/open`, { data }),
+    destroyLink: (id, data) => request('POST', `/links/${id}/destroy`, { data }),
+});
