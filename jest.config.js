@@ -1,3 +1,5 @@
+import phoneProjects from './client/testing/jest-projects.cjs';
+
 const ESM_PACKAGES = 'uuid|unicode-segmenter';
 
 /** Rules, formats and the server, driven from Node. Screens run in the client's own projects. */
@@ -22,7 +24,7 @@ const node = {
 };
 
 export default {
-    projects: [node],
+    projects: [node, ...phoneProjects],
     globalSetup: '<rootDir>/testing/jest-setup.js',
     globalTeardown: '<rootDir>/testing/jest-teardown.js',
     testTimeout: 60_000,

@@ -1,15 +1,10 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildWebApp } from './build-web.js';
 import { npm } from './npm.js';
 import { ROOT } from './paths.cjs';
+import { run } from './processes.js';
 import { makeIfChanged } from './stamp.js';
-
-const EXPO_ENV = {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_NO_DOTENV: '1',
-    NODE_ENV: 'production',
-};
 
 const TARGETS = {
     server: {
@@ -22,13 +17,16 @@ const TARGETS = {
     web: {
         label: 'Building the web app (a minute or two the first time)',
         entry: 'client/index.js',
-        inputs: ['client', 'protocol', 'launcher/build.js', 'package-lock.json'],
+        inputs: ['client', 'protocol', 'launcher/build-web.js', 'package-lock.json'],
         output: 'client/dist',
-        make: () =>
-            npm(['exec', '--no', '--', 'expo', 'export', '--platform', 'web'], {
-                cwd: join(ROOT, 'client'),
-                env: { ...process.env, ...EXPO_ENV },
-            }),
+        make: buildWebApp,
+    },
+    pages: {
+        label: 'Building the sealed-link pages',
+        entry: 'pages/build.js',
+        inputs: ['pages', 'protocol', 'client/src', 'package-lock.json'],
+        output: 'pages/dist',
+        make: () => run(process.execPath, ['pages/build.js'], { cwd: ROOT }),
     },
 };
 

@@ -6,7 +6,9 @@ export async function runCommand(main) {
     try {
         await main();
     } catch (error) {
-        console.error(error instanceof Failure ? `\n${error.message}` : error);
+        // The server's own kind is told by name, since its module may not have been built.
+        const isExplained = error instanceof Failure || error.name === 'SetupError';
+        console.error(isExplained ? `\n${error.message}` : error);
         process.exit(1);
     }
 }

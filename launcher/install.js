@@ -4,9 +4,12 @@ import { npm } from './npm.js';
 import { ROOT } from './paths.cjs';
 import { makeIfChanged } from './stamp.js';
 
-/** Installs a checkout's packages where its lockfile has changed. A package has no lockfile. */
+/** An installed package has no lockfile. */
+export const isCheckout = () => existsSync(join(ROOT, 'package-lock.json'));
+
+/** Installs a checkout's packages where its lockfile has changed. */
 export async function install() {
-    if (!existsSync(join(ROOT, 'package-lock.json'))) return;
+    if (!isCheckout()) return;
     // `npm ci` would first delete packages that a running instance may be using.
     const verb = existsSync(join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
     await makeIfChanged(ROOT, {

@@ -50,3 +50,9 @@ export async function startMongod({ dataDir, args = [], access = defaultAccess }
         return { ...mongod, url };
     });
 }
+
+/** The URL of the private mongod that is running on `dataDir`, or null. */
+export async function runningMongodUrl(dataDir) {
+    const { address, url } = await defaultAccess(resolve(dataDir));
+    return (await isListening(address)) ? url : null;
+}

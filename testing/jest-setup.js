@@ -1,5 +1,5 @@
 import { prepareRun } from './prepare.js';
 
 export default async function setUp() {
-    globalThis.endTestRun = await prepareRun(['server']);
+    globalThis.endTestRun = await prepareRun(['server', 'pages']);
 }
