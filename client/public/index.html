@@ -31,14 +31,16 @@
             textarea:focus-visible {
                 outline: none;
             }
-            /* React Native Web's multi-line input does not grow by itself. */
-            textarea[rows='1'] {
+            /* The composer grows with its text, as a phone's multi-line input does. */
+            textarea[data-gramm] {
                 field-sizing: content;
             }
         </style>
     </head>
     <body translate="no">
-        <noscript>Mayfly seals and opens messages in your browser, so it needs JavaScript.</noscript>
+        <noscript
+            >Mayfly seals and opens messages in your browser, so it needs JavaScript.</noscript
+        >
         <div id="root"></div>
     </body>
 </html>

@@ -11,8 +11,8 @@ const TONES = {
     error: { ground: 'errorContainer', ink: 'onErrorContainer', icon: 'alert-circle-outline' },
 };
 
-/** A sentence that stays while it is true. `flush` runs edge to edge; `action` is `{label, onPress, busy}`. */
-export const Banner = ({ tone = 'info', icon, action, flush, children }) => {
+/** A sentence that stays while it is true. `flush` runs edge to edge; an action is `{label, onPress, busy}`. */
+export const Banner = ({ tone = 'info', icon, action, otherAction, flush, children }) => {
     const { colors } = useTheme();
     const look = TONES[tone];
     const color = colors[look.ink];
@@ -27,17 +27,13 @@ export const Banner = ({ tone = 'info', icon, action, flush, children }) => {
                     {children}
                 </Text>
             </View>
-            {action && (
-                <Button
-                    mode="text"
-                    textColor={color}
-                    busy={action.busy}
-                    onPress={action.onPress}
-                    style={styles.action}
-                >
-                    {action.label}
-                </Button>
-            )}
+            <View style={styles.actions}>
+                {[otherAction, action].filter(Boolean).map(({ label, ...button }) => (
+                    <Button key={label} mode="text" textColor={color} {...button}>
+                        {label}
+                    </Button>
+                ))}
+            </View>
         </View>
     );
 };
@@ -61,5 +57,5 @@ const styles = StyleSheet.create({
     card: { borderRadius: 12 },
     sentence: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', gap: 12, paddingVertical: 10 },
     text: { flex: 1 },
-    action: { marginRight: -8 },
+    actions: { flexDirection: 'row', marginRight: -8 },
 });

@@ -22,10 +22,10 @@ export const ConnectionIcon = () => {
     );
 };
 
-export const OfflineBanner = () =>
+export const OfflineBanner = ({ flush = true }) =>
     useConnection() === 'offline' ? (
-        <Banner flush tone="warning" icon="cloud-off-outline">
-            You are offline. Mayfly will reconnect by itself.
+        <Banner flush={flush} tone="warning" icon="cloud-off-outline">
+            Offline. Mayfly will reconnect by itself.
         </Banner>
     ) : null;
 

@@ -13,18 +13,11 @@ import { COLUMN_WIDTH, GUTTER } from './themes.js';
  * `layout` is `form` (scrolls, padded), `rows` (scrolls, edge to edge) or `fill` (brings its own
  * list). `footer` stays in view. A `tab` has no way back, and the tab bar clears the home bar.
  */
-export const Page = ({
-    layout = 'form',
-    tab,
-    footer,
-    avoidsKeyboard = true,
-    children,
-    ...header
-}) => {
+export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
-    const connects = useMessengerState((state) => Boolean(state.user?.displayName));
+    const connects = useMessengerState((state) => state.phase === 'ready');
     const clearance = {
         paddingLeft: insets.left,
         paddingRight: insets.right,
@@ -33,7 +26,8 @@ export const Page = ({
     return (
         <KeyboardAvoidingView
             behavior="padding"
-            enabled={avoidsKeyboard}
+            // The keyboard covers the home bar, so its clearance is not needed twice.
+            keyboardVerticalOffset={-clearance.paddingBottom}
             style={[styles.fill, { backgroundColor: colors.background }]}
         >
             <Header

@@ -5,7 +5,15 @@ import { Dialog } from './Overlay.jsx';
 import { useField } from './useField.js';
 
 /** A dialog that edits one value of the given `shape`. Other props go to its Field. */
-export const Prompt = ({ title, shape, initial, onSave, onDismiss, ...fieldProps }) => {
+export const Prompt = ({
+    title,
+    shape,
+    initial,
+    saveLabel = 'Save',
+    onSave,
+    onDismiss,
+    ...fieldProps
+}) => {
     const field = useField(
         shape,
         async (value) => {
@@ -20,7 +28,7 @@ export const Prompt = ({ title, shape, initial, onSave, onDismiss, ...fieldProps
                 Cancel
             </Button>
             <Button busy={field.busy} onPress={field.submit}>
-                Save
+                {saveLabel}
             </Button>
         </>
     );

@@ -45,7 +45,15 @@ export const Loading = ({ label = 'Loading' }) => (
 );
 
 const styles = StyleSheet.create({
-    state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 32, gap: 8 },
+    state: {
+        flexGrow: 1,
+        flexShrink: 1,
+        overflow: 'hidden',
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: 32,
+        gap: 8,
+    },
     disc: { padding: 22, borderRadius: 40, marginBottom: 8 },
     words: { maxWidth: 320, textAlign: 'center' },
     action: { marginTop: 12 },

@@ -1,9 +1,4 @@
-import { Refusal } from '@mayfly/protocol/refusals';
+import { asRefusal } from '../../messaging/failures.js';
 
-/** The sentence to show for a failure, or null without one. Only a Refusal's own is safe to show. */
-export const explain = (error) => {
-    if (!error) {
-        return null;
-    }
-    return error instanceof Refusal ? error.message : 'Something went wrong. Try again.';
-};
+/** The sentence to show for a failure, or null without one. */
+export const explain = (error) => (error ? asRefusal(error).message : null);

@@ -8,6 +8,12 @@ export const TARGET = 44;
 export const GUTTER = 16;
 /** On a wide window, content keeps to a column of this many points. */
 export const COLUMN_WIDTH = 720;
+/** Props for a list of any length: it draws the screen in view and one more each way. */
+export const LONG_LIST = {
+    initialNumToRender: 14,
+    windowSize: 3,
+    keyboardShouldPersistTaps: 'handled',
+};
 
 const plain = configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } });
 const fonts = Object.fromEntries(

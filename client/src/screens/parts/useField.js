@@ -1,4 +1,4 @@
-import { parse, problemWith } from '@mayfly/protocol/fields';
+import { parse } from '@mayfly/protocol/fields';
 import { useState } from 'react';
 
 import { explain } from './explain.js';
@@ -25,7 +25,6 @@ export const useField = (shape, onSubmit, initial = '') => {
         submit,
         submitText: action.run,
         busy: action.busy,
-        valid: !problemWith(shape, value),
         error: refused ? null : action.error,
         props: {
             value,

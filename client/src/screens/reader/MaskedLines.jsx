@@ -36,7 +36,10 @@ const Bar = memo(({ row, rowHeight, color, isBookmark }) => (
     >
         {isBookmark && <View style={[styles.bookmark, row.rtl ? { right: 8 } : { left: 8 }]} />}
         <View
-            style={[styles.bar, { width: row.width, height: rowHeight / 3, backgroundColor: color }]}
+            style={[
+                styles.bar,
+                { width: row.width, height: rowHeight / 3, backgroundColor: color },
+            ]}
         />
     </View>
 ));

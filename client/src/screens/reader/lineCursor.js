@@ -66,7 +66,8 @@ export const createLineCursor = ({ onUse = () => {} } = {}) => {
     const rowAt = (y) => {
         const { rows, rowHeight, lift, offset, shown } = get();
         const top = y + offset - lift;
-        const reaches = (row) => row && top >= row.top - STEADY && top < row.top + rowHeight + STEADY;
+        const reaches = (row) =>
+            row && top >= row.top - STEADY && top < row.top + rowHeight + STEADY;
         if (contact.by === 'finger' && reaches(rows[shown])) {
             return shown;
         }

@@ -1,0 +1,8 @@
+// First, because uuid needs `crypto.getRandomValues` and Hermes has none.
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+
+registerRootComponent(App);
