@@ -1,6 +1,16 @@
 import phoneProjects from './client/testing/jest-projects.cjs';
 
-const ESM_PACKAGES = 'uuid|unicode-segmenter';
+const ESM_PACKAGES = [
+    'uuid',
+    'unicode-segmenter',
+    '@exodus',
+    'htmlparser2',
+    'entities',
+    'domhandler',
+    'domutils',
+    'domelementtype',
+    'dom-serializer',
+].join('|');
 
 /** Rules, formats and the server, driven from Node. Screens run in the client's own projects. */
 const node = {

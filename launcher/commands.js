@@ -44,9 +44,11 @@ export async function grant({ days }, email, plan) {
         const billing = await service('billing.service.js', 'BillingService');
         const user = await accounts.findByEmail(email.trim().toLowerCase());
         if (!user) throw new Failure(`No account has the address ${email}.`);
-        const { expiresAt } = await billing.grant(user._id, { plan, days: days && Number(days) });
+        const { expiresAt } = await (plan === 'free'
+            ? billing.revoke(user._id)
+            : billing.grant(user._id, days ? Number(days) : null));
         console.log(
-            `${user.email} is on the ${plan} plan${expiresAt ? ` until ${expiresAt.toISOString()}` : ''}.`,
+            `${user.email} is on the ${plan} plan${plan === 'premium' && expiresAt ? ` until ${expiresAt.toISOString()}` : ''}.`,
         );
     });
 }

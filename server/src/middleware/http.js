@@ -16,7 +16,8 @@ const KEEP_ALIVE_MS = 95 * SECOND_MS;
 // A page may load nothing from, and send nothing to, any other host.
 const CONTENT_POLICY = {
     defaultSrc: ["'none'"],
-    scriptSrc: ["'self'"],
+    // pdf.js decodes scanned pages with WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     // React Native Web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],
     connectSrc: ["'self'", 'blob:', 'data:'],
