@@ -12,6 +12,10 @@ const UNCOMPILED = [
     '@react-navigation',
     'standard-navigation',
     '@openspacelabs',
+    '@exodus',
+    'htmlparser2',
+    'entities',
+    'dom(handler|utils|elementtype|-serializer)',
     'unicode-segmenter',
     'uuid',
 ];

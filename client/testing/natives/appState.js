@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const events = new EventEmitter().setMaxListeners(0);
 
@@ -16,6 +16,7 @@ export const appState = {
         AppState.currentState = state;
         events.emit('change', state);
     },
-    /** Android's 'blur' and 'focus'. */
-    emit: (event) => events.emit(event),
+    /** The notification shade comes down, and goes up again. */
+    interrupt: () => (Platform.OS === 'ios' ? appState.change('inactive') : events.emit('blur')),
+    resume: () => (Platform.OS === 'ios' ? appState.change('active') : events.emit('focus')),
 };
