@@ -17,13 +17,6 @@ export const setUpWorld = (options) => {
             ]);
             return { sender, recipient, chat: await startDirect(sender, recipient) };
         },
-
-        /** A copy of every document in the database, by collection. */
-        copyDatabase: async () => {
-            const collections = await world.server.db.collections();
-            const copy = async (each) => [each.collectionName, await each.find().toArray()];
-            return Object.fromEntries(await Promise.all(collections.map(copy)));
-        },
     };
     beforeAll(async () => {
         world.server = await startServer(options);

@@ -1,5 +1,5 @@
 import { log } from '../logger.js';
-import { byId, byTime } from './collections.js';
+import { byId, byField } from './collections.js';
 import { peopleIn, phaseFor } from './directory.js';
 import { deletions } from './savedValues.js';
 
@@ -8,7 +8,7 @@ const SAVE_DELAY_MS = 300;
 const CACHED_INCOMING = 500;
 const CACHED_OUTGOING = 50;
 
-const newest = (messages, count) => messages.sort(byTime('createdAt')).slice(-count);
+const newest = (messages, count) => messages.sort(byField('createdAt')).slice(-count);
 
 const conversationRecord = ({ conversations, messages, activeAt, user }, id) => {
     const all = Object.values(messages[id] ?? {});

@@ -10,7 +10,6 @@ export const without = (object, keys) => {
     return rest;
 };
 
-const compare = (a, b) => Number(a > b) - Number(a < b);
-
-/** Orders by an ISO time, earliest first, and the same way on every device. */
-export const byTime = (field) => (a, b) => compare(a[field], b[field]) || compare(a.id, b.id);
+/** Orders by a text field, such as an ISO time. Ties keep the order in which they came. */
+export const byField = (field) => (a, b) =>
+    Number(a[field] > b[field]) - Number(a[field] < b[field]);

@@ -8,6 +8,7 @@ import { INITIAL_STATE } from './state.js';
 
 const PUBLIC_PARTS = [
     'account',
+    'attachments',
     'contacts',
     'conversations',
     'links',
@@ -20,7 +21,8 @@ const PUBLIC_PARTS = [
 
 /**
  * The whole client without its screens. `ports` are `network`, `records`, `secrets`, `cipher`,
- * `deviceInfo`, `shield`, `push`, `connectivity` and `appActivity`. Screens read `store` through
+ * `deviceInfo`, `shield`, `push`, `connectivity`, `appActivity`, and for attachments `files`,
+ * `transfers` and `media`. Screens read `store` through
  * the selectors in `views/` and call the actions, which throw a Refusal that is fit to show.
  */
 export const createMessenger = (ports) => {
@@ -32,6 +34,7 @@ export const createMessenger = (ports) => {
     const clearStorage = async () => {
         await ports.secrets.clear();
         await ports.records.clear();
+        await ports.files?.clear();
     };
 
     const resume = async (own, { account, connection, enter }) => {

@@ -77,10 +77,9 @@ export const createOpening = (life, { connection, sync, mailbox, keyring, trust,
         mailbox.end([messageId]);
         try {
             await receipts.destroy(messageId);
-            await records.write({ [`claim:${messageId}`]: null });
         } catch (error) {
             log.debug('The destroy was not queued', error);
-            await connection.call(CALLS.destroy, { messageId }).catch(sync.soon);
+            connection.call(CALLS.destroy, { messageId }).catch(sync.soon);
         }
     };
 

@@ -11,7 +11,7 @@ export const createReceipts = (life, { connection }) => {
                 throw error;
             }
         });
-        await life.records.write({ [`receipt:${id}`]: null });
+        await life.records.write({ [`receipt:${id}`]: null, [`claim:${messageId}`]: null });
     };
 
     const flush = createWorker(life, 'Sending receipts', async () => {

@@ -34,16 +34,16 @@ export const createSync = (life, { connection, directory, mailbox, keyring }) =>
     };
 
     const applyLists = async ({ contacts = [], conversations = [], messages = [], ...page }) => {
+        directory.putContacts(contacts);
+        await directory.putConversations(conversations);
+        await mailbox.put(messages);
+        mailbox.putScreenshots(page.screenshots ?? []);
         mailbox.end(page.goneMessageIds ?? []);
         dropGone({
             contacts: page.goneContactIds,
             conversations: page.goneConversationIds,
             messages: page.goneMessageIds,
         });
-        directory.putContacts(contacts);
-        await directory.putConversations(conversations);
-        await mailbox.put(messages);
-        mailbox.putScreenshots(page.screenshots ?? []);
     };
 
     const fetchPages = async () => {

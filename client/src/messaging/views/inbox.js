@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from 'reselect';
 
-import { byTime } from '../collections.js';
+import { byField } from '../collections.js';
 import * as pins from '../pins.js';
 import { peerIdOf, titleOf } from './conversation.js';
 import { selectNameOf } from './people.js';
@@ -65,7 +65,7 @@ export const selectInbox = createSelector(
                     unsent[conversation.id] ?? null,
                 ),
             )
-            .sort(byTime('latestAt'))
+            .sort(byField('latestAt'))
             .reverse();
     },
 );

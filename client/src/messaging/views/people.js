@@ -1,6 +1,7 @@
 import { cleanEmail, foldForSearch } from '@mayfly/protocol/text';
 import { createSelector } from 'reselect';
 
+import { byField } from '../collections.js';
 import * as pins from '../pins.js';
 
 const NO_PINS = [];
@@ -30,7 +31,7 @@ const selectAllContacts = createSelector(
         Object.values(contacts)
             .map((contact) => ({ ...contact, name: nameOf(contact.id) }))
             .map((contact) => ({ ...contact, sortKey: foldForSearch(contact.name) }))
-            .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey)),
+            .sort(byField('sortKey')),
 );
 
 /** Those whom the user can write to or add to a group, by name. */

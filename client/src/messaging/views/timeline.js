@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from 'reselect';
 
-import { byTime } from '../collections.js';
+import { byField } from '../collections.js';
 import { selectIsPremium, selectNameOf } from './people.js';
 
 const NO_MESSAGES = {};
@@ -137,7 +137,7 @@ export const selectTimeline = createSelector(
                     : incomingItem(message, nameOf),
             )
             .concat(events)
-            .sort(byTime('at')),
+            .sort(byField('at')),
         ...outbox
             .filter((entry) => entry.conversationId === id && !messages[entry.id])
             .map((entry) => unsentItem(entry, statusOf(entry, connection))),
