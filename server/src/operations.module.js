@@ -24,6 +24,6 @@ import { TrafficService } from './services/traffic.service.js';
         MetricsService,
         TrafficService,
     ],
-    exports: [BlobStore, MailerService],
+    exports: [BlobStore, MailerService, TrafficService],
 })
 export class OperationsModule {}
