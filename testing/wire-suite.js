@@ -23,9 +23,6 @@ export const refusal = (code, fields) => ({
 
 export const idsOf = (items) => items.map(({ id }) => id).sort();
 
-export const times = (count, work) =>
-    Promise.all(Array.from({ length: count }, (_, index) => work(index)));
-
 /** How many replies had each outcome: `{ok: 1, gone: 2}`. */
 export const tally = (replies) => {
     const counts = {};

@@ -12,6 +12,9 @@ import supertest from 'supertest';
 const ENVELOPE_BYTES = 280;
 const BODY_BYTES = 297;
 
+export const times = (count, work) =>
+    Promise.all(Array.from({ length: count }, (_, index) => work(index)));
+
 export const randomBase64 = (size) => randomBytes(size).toString('base64');
 export const newKey = () => ({ id: randomUUID(), publicKey: randomBase64(KEY_BYTES) });
 export const newKeys = (count) => Array.from({ length: count }, newKey);
@@ -193,5 +196,4 @@ export const signUp = async (server, { email, name, ...device } = {}) => {
     return client.register(device);
 };
 
-export const signUpMany = (server, count, options) =>
-    Promise.all(Array.from({ length: count }, () => signUp(server, options)));
+export const signUpMany = (server, count, options) => times(count, () => signUp(server, options));

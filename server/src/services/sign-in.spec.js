@@ -1,8 +1,8 @@
 import { CODE_LIFETIME_MS, DAY_MS, HOUR_MS, MAX_CODE_TRIES } from '@mayfly/protocol/limits';
 
 import { dumpDatabase } from '../../../testing/wire-storage.js';
-import { refusal, tally, times, useServer } from '../../../testing/wire-suite.js';
-import { newEmail, request, signIn, signUp } from '../../../testing/wire.js';
+import { refusal, tally, useServer } from '../../../testing/wire-suite.js';
+import { newEmail, request, signIn, signUp, times } from '../../../testing/wire.js';
 
 const server = useServer();
 const ask = (email) => request(server, 'POST', '/auth/email', { body: { email } });
