@@ -58,6 +58,13 @@ describe('the Android project', () => {
         );
     });
 
+    test('asks the keyboard not to learn from any field', async () => {
+        const activity = await project.read(
+            'android/app/src/main/java/app/mayfly/messenger/MainActivity.kt',
+        );
+        expect(activity).toMatch(/super\.onCreate\(null\)[^}]*IME_FLAG_NO_PERSONALIZED_LEARNING/);
+    });
+
     test('has libsodium, and room for the outbox', async () => {
         const properties = await project.read('android/gradle.properties');
         expect(properties).toMatch(/^sodiumEnabled=true$/m);

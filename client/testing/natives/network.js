@@ -6,12 +6,12 @@ const NO_NETWORK = { type: 'none', isConnected: false, details: null };
 
 let current = ON_WIFI;
 
-NativeModules.RNCNetInfo = {
+Object.assign(NativeModules.RNCNetInfo, {
     configure: () => {},
     getCurrentState: async () => current,
     addListener: () => {},
     removeListeners: () => {},
-};
+});
 
 export const network = {
     /** Changes only what the system reports: open sockets stay open. */
