@@ -1,3 +1,6 @@
+/** Whether a field can take the focus without a keyboard rising over the screen. */
+export const hasRealKeyboard = () => false;
+
 /** On a phone the return key starts a new line, and the Send button sends. */
 export const isSendKey = () => false;
 

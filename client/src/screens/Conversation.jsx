@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { selectTimeline } from '../messaging/views/timeline.js';
 import { Composer } from './conversation/Composer.jsx';
 import { MessageDetails } from './conversation/MessageDetails.jsx';
-import { Timeline } from './conversation/Timeline.jsx';
+import { READ_ONCE, Timeline } from './conversation/Timeline.jsx';
 import { withConversation } from './conversation/withConversation.jsx';
 import { Banner } from './parts/Banner.jsx';
 import { useMessenger, useMessengerState } from './parts/messenger.jsx';
@@ -76,7 +76,7 @@ export const Conversation = withConversation(({ conversation, navigation }) => {
         >
             {items.length === 0 ? (
                 <Empty icon="email-lock" title="Nothing to read">
-                    Each message here is sealed, opens once, and then is gone for good.
+                    {READ_ONCE}
                 </Empty>
             ) : (
                 <Timeline

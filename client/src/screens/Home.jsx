@@ -24,7 +24,7 @@ const Tab = ({ name, icon, badge, selected, onPress }) => {
             style={styles.tab}
         >
             <View style={styles.face}>
-                <View>
+                <View style={styles.icon}>
                     <Icon source={selected ? icon : `${icon}-outline`} size={26} color={color} />
                     <Badge count={badge} style={styles.badge} />
                 </View>
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     tabs: { width: '100%', maxWidth: COLUMN_WIDTH, flexDirection: 'row' },
     tab: { flex: 1 },
     face: { alignItems: 'center', paddingTop: 8, paddingBottom: 6, gap: 1 },
-    badge: { position: 'absolute', top: -5, left: 17 },
+    icon: { width: 120, alignItems: 'center' },
+    badge: { position: 'absolute', top: -5, left: 65 },
 });

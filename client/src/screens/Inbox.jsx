@@ -13,6 +13,7 @@ import { Search } from './parts/Search.jsx';
 import { Empty, Loading } from './parts/States.jsx';
 import { GUTTER, LONG_LIST } from './parts/themes.js';
 import { useAction } from './parts/useAction.js';
+import { useToday } from './parts/useToday.js';
 import { OwnNewDevices } from './people/NewDevices.jsx';
 
 // Fewer conversations than this fit on a screen or so, and need no search.
@@ -51,7 +52,11 @@ export const Inbox = ({ navigation }) => {
         (conversationId) => navigation.navigate('Conversation', { conversationId }),
         [navigation],
     );
-    const renderItem = useCallback(({ item }) => <InboxRow row={item} onOpen={open} />, [open]);
+    const today = useToday();
+    const renderItem = useCallback(
+        ({ item }) => <InboxRow row={item} today={today} onOpen={open} />,
+        [today, open],
+    );
 
     return (
         <Page tab title="Inbox" layout="fill">

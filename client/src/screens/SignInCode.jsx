@@ -1,5 +1,6 @@
 import { code, problemWith } from '@mayfly/protocol/fields';
 import { CODE_DIGITS, CODE_LIFETIME_MS, MINUTE_MS } from '@mayfly/protocol/limits';
+import { StyleSheet } from 'react-native';
 
 import { Problem } from './parts/Banner.jsx';
 import { Button } from './parts/Button.jsx';
@@ -54,9 +55,11 @@ export const SignInCode = ({ navigation, route }) => {
             <Button mode="text" busy={resend.busy} onPress={resend.run}>
                 Send a new code
             </Button>
-            <Button mode="text" onPress={navigation.goBack} style={{ marginTop: -12 }}>
+            <Button mode="text" onPress={navigation.goBack} style={styles.closer}>
                 Use another address
             </Button>
         </Cover>
     );
 };
+
+const styles = StyleSheet.create({ closer: { marginTop: -12 } });

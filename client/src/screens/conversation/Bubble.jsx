@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import { formatClock } from '../parts/time.js';
 
+// One width for all: a bubble says nothing of how long its message is.
+const WIDTH = 252;
 const ROUND = 18;
 const JOINED = 6;
 
@@ -11,7 +13,9 @@ const JOINED = 6;
  * `paint` is `{ground, edge, ink, quiet, disc, icon}`. Bubbles in a run join along their `side`.
  */
 export const Bubble = ({ side, joins, paint, icon, title, at, footer, children, ...press }) => {
+    const { fontScale } = useWindowDimensions();
     const shape = {
+        width: WIDTH * Math.max(1, fontScale),
         backgroundColor: paint.ground,
         borderColor: paint.edge ?? paint.ground,
         [`borderTop${side}Radius`]: joins.above ? JOINED : ROUND,
@@ -33,7 +37,7 @@ export const Bubble = ({ side, joins, paint, icon, title, at, footer, children, 
                             >
                                 {title}
                             </Text>
-                            <Text variant="bodySmall" style={{ color: paint.quiet }}>
+                            <Text variant="bodySmall" style={[styles.time, { color: paint.quiet }]}>
                                 {formatClock(at)}
                             </Text>
                         </View>
@@ -49,15 +53,13 @@ export const Bubble = ({ side, joins, paint, icon, title, at, footer, children, 
 const styles = StyleSheet.create({
     bubble: {
         flexShrink: 1,
-        minWidth: 212,
-        maxWidth: 300,
         borderWidth: 1,
         borderRadius: ROUND,
         overflow: 'hidden',
     },
     content: { flexDirection: 'row', gap: 10, padding: 9, paddingRight: 13 },
     disc: { alignSelf: 'flex-start', marginTop: 1, padding: 9, borderRadius: 19 },
-    texts: { flexGrow: 1, flexShrink: 1 },
+    texts: { flex: 1 },
     heading: {
         flexDirection: 'row',
         alignItems: 'baseline',
@@ -65,4 +67,5 @@ const styles = StyleSheet.create({
         gap: 12,
     },
     title: { flexShrink: 1, fontSize: 15 },
+    time: { flexShrink: 0 },
 });

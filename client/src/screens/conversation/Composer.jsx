@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { isSendKey } from '../../device/typing';
+import { hasRealKeyboard, isSendKey } from '../../device/typing';
 import { AttachButton } from '../media/slots.jsx';
 import { IconButton } from '../parts/Button.jsx';
 import { useDraft } from '../parts/drafts.jsx';
@@ -83,6 +83,7 @@ export const Composer = ({ conversation: { id, protection }, onSent }) => {
                 <TextInput
                     ref={input}
                     multiline
+                    autoFocus={hasRealKeyboard()}
                     {...PRIVATE_TYPING}
                     aria-label="Message"
                     placeholder="Sealed message"

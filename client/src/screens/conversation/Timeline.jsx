@@ -10,8 +10,12 @@ import { formatDay } from '../parts/time.js';
 import { Incoming } from './Incoming.jsx';
 import { Outgoing } from './Outgoing.jsx';
 
+export const READ_ONCE = 'Each message here is sealed, opens once, and then is gone for good.';
+
 // One person's messages within this long of each other are drawn as a run.
 const RUN_MS = 5 * MINUTE_MS;
+// Keeps a sentence that begins with a right-to-left name in English order.
+const LEFT_TO_RIGHT = '\u200e';
 const ME = { _id: 'me' };
 // The page already makes room for the keyboard, for the composer as well as the list.
 const NO_AVOIDING = { enabled: false };
@@ -35,7 +39,7 @@ const Entry = memo(({ item, joinsAbove, joinsBelow, ...props }) => {
     if (item.kind === 'event') {
         return (
             <Note centered style={styles.event}>
-                {item.text}
+                {LEFT_TO_RIGHT + item.text}
             </Note>
         );
     }
@@ -52,6 +56,15 @@ const renderDay = ({ createdAt }) => (
         {formatDay(createdAt)}
     </Note>
 );
+
+const Beginning = () => (
+    <Note small centered style={styles.beginning}>
+        {READ_ONCE}
+    </Note>
+);
+
+// The list is upside down, so its footer is at the top.
+const LIST = { ...LONG_LIST, ListFooterComponent: Beginning };
 
 const renderFooter = () => <View style={styles.end} />;
 
@@ -85,7 +98,7 @@ export const Timeline = ({ items, inGroup, onOpen, onDetails, listRef }) => {
             messages={messages}
             messagesContainerRef={listRef}
             colorScheme={dark ? 'dark' : 'light'}
-            listProps={LONG_LIST}
+            listProps={LIST}
             keyboardAvoidingViewProps={NO_AVOIDING}
             isDayAnimationEnabled={false}
             isScrollToBottomEnabled
@@ -104,6 +117,7 @@ const styles = StyleSheet.create({
     firstOfRun: { paddingTop: 10 },
     event: { paddingHorizontal: 32, paddingTop: 10, fontSize: 13 },
     day: { paddingTop: 16, paddingBottom: 2 },
+    beginning: { alignSelf: 'center', maxWidth: 280, paddingTop: 16 },
     end: { height: 10 },
     toLatest: { width: 44, height: 44, borderRadius: 22 },
 });

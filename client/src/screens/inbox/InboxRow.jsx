@@ -22,10 +22,10 @@ const factsOf = ({ unread, unsent, hasKeyChange }, hasDraft) =>
         unread === 0 && { text: 'Nothing to read' },
     ].filter(Boolean);
 
-export const InboxRow = memo(({ row, onOpen }) => {
+export const InboxRow = memo(({ row, today, onOpen }) => {
     const { colors } = useTheme();
     const facts = factsOf(row, useHasDraft(row.id));
-    const time = formatRecent(row.latestAt);
+    const time = formatRecent(row.latestAt, today);
     const isUnread = row.unread > 0;
     return (
         <View
@@ -56,7 +56,10 @@ export const InboxRow = memo(({ row, onOpen }) => {
                             >
                                 {row.title}
                             </Text>
-                            <Note small style={isUnread && { color: colors.primary }}>
+                            <Note
+                                small
+                                style={[styles.time, isUnread && { color: colors.primary }]}
+                            >
                                 {time}
                             </Note>
                         </View>
@@ -83,4 +86,5 @@ const styles = StyleSheet.create({
     texts: { flex: 1, gap: 2 },
     line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
     title: { flexShrink: 1 },
+    time: { flexShrink: 0 },
 });

@@ -5,6 +5,9 @@ import { Button } from './Button.jsx';
 import { explain } from './explain.js';
 import { GUTTER } from './themes.js';
 
+// A longer sentence has its actions below it on a phone.
+const SHORT_CHARS = 60;
+
 const TONES = {
     info: { ground: 'row', ink: 'onSurface', icon: 'information-outline' },
     warning: { ground: 'warningContainer', ink: 'onWarningContainer', icon: 'alert-outline' },
@@ -21,7 +24,9 @@ export const Banner = ({ tone = 'info', icon, action, otherAction, flush, childr
             role={tone === 'info' ? undefined : 'alert'}
             style={[styles.banner, !flush && styles.card, { backgroundColor: colors[look.ground] }]}
         >
-            <View style={styles.sentence}>
+            <View
+                style={[styles.sentence, action && children?.length > SHORT_CHARS && styles.long]}
+            >
                 <Icon source={icon ?? look.icon} size={20} color={color} />
                 <Text variant="bodyMedium" style={[styles.text, { color }]}>
                     {children}
@@ -56,6 +61,7 @@ const styles = StyleSheet.create({
     },
     card: { borderRadius: 12 },
     sentence: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', gap: 12, paddingVertical: 10 },
+    long: { flexBasis: 340, flexShrink: 1, marginBottom: -6 },
     text: { flex: 1 },
     actions: { flexDirection: 'row', marginRight: -8 },
 });

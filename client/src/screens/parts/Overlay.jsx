@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         justifyContent: 'flex-end',
         gap: 8,
-        padding: GUTTER,
+        padding: 20,
+        paddingTop: 12,
     },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
@@ -7,8 +8,9 @@ import { GUTTER, TARGET } from './themes.js';
 /** The box above a list that narrows it. */
 export const Search = ({ label, value, onChangeText, ...props }) => {
     const { colors, dark } = useTheme();
+    const [focused, setFocused] = useState(false);
     return (
-        <View style={[styles.box, { borderColor: colors.outline }]}>
+        <View style={[styles.box, { borderColor: focused ? colors.primary : colors.outline }]}>
             <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
             <TextInput
                 aria-label={label}
@@ -19,6 +21,8 @@ export const Search = ({ label, value, onChangeText, ...props }) => {
                 autoCorrect={false}
                 autoComplete="off"
                 returnKeyType="search"
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
                 value={value}
                 onChangeText={onChangeText}
                 style={[styles.input, { color: colors.onSurface }]}

@@ -9,7 +9,7 @@ export const MESSAGE_KINDS = {
 
 const DEVICE_KINDS = {
     ios: { icon: 'apple', name: 'iPhone or iPad' },
-    android: { icon: 'android', name: 'Android device' },
+    android: { icon: 'android', name: 'Android' },
     desktop: { icon: 'monitor', name: 'Web browser' },
 };
 

@@ -48,6 +48,7 @@ export const OwnNewDevices = ({ onReview }) => {
     const what = newDevices.length > 1 ? 'New devices' : 'A new device';
     // A device that has been removed is sealed to no more, but its sign-in is still worth knowing of.
     const isRemoved = newDevices.every(({ listed: isListed }) => !isListed);
+    const advice = isRemoved ? 'That access has since ended.' : 'If that was not you, remove it.';
     return newDevices.length === 0 ? null : (
         <Banner
             flush
@@ -56,8 +57,7 @@ export const OwnNewDevices = ({ onReview }) => {
             action={{ label: isRemoved ? 'OK' : 'That was me', ...accept }}
             otherAction={onReview && !isRemoved && { label: 'Review', onPress: onReview }}
         >
-            {`${what} (${kindsOf(newDevices)}) signed in to your account`}
-            {isRemoved ? ', and no longer has access.' : '. If that was not you, remove it.'}
+            {`${what} (${kindsOf(newDevices)}) signed in to your account. ${advice}`}
         </Banner>
     );
 };

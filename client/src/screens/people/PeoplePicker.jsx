@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ActivityIndicator, Icon, useTheme } from 'react-native-paper';
 
+import { hasRealKeyboard } from '../../device/typing';
 import { searchContacts, selectContacts } from '../../messaging/views/people.js';
 import { Avatar } from '../parts/Avatar.jsx';
 import { Problem } from '../parts/Banner.jsx';
@@ -97,7 +98,7 @@ export const PeoplePicker = ({ onPick, chosenIds, memberIds = [], children }) =>
             <Search
                 label="Name or e-mail address"
                 inputMode="email"
-                autoFocus={contacts.length === 0}
+                autoFocus={hasRealKeyboard() || contacts.length === 0}
                 value={query}
                 onChangeText={(text) => {
                     setQuery(text);
