@@ -11,6 +11,7 @@ import { MessagesService } from '../services/messages.service.js';
 import { Notifier } from '../services/notifier.js';
 import { SendingService } from '../services/sending.service.js';
 import { callingDevice, SessionsService } from '../services/sessions.service.js';
+import { TrafficService } from '../services/traffic.service.js';
 
 // Keeps one socket from queueing work without end.
 const MAX_CALLS_IN_FLIGHT = 1000;
@@ -24,9 +25,10 @@ const MAX_CALLS_IN_FLIGHT = 1000;
     serveClient: false,
     maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
 })
-@Dependencies(MessagesService, Notifier, SendingService, SessionsService)
+@Dependencies(MessagesService, Notifier, SendingService, SessionsService, TrafficService)
 export class MessagesGateway {
-    constructor(messages, notifier, sending, sessions) {
+    constructor(messages, notifier, sending, sessions, traffic) {
+        this.traffic = traffic;
         this.notifier = notifier;
         this.sessions = sessions;
         this.calls = new Map([
@@ -71,9 +73,13 @@ export class MessagesGateway {
 
     async #answer(state, event, args) {
         const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : null;
+        const end = this.traffic.begin();
         let reply;
         state.inFlight += 1;
         try {
+            if (this.traffic.draining) {
+                throw new Refusal('unavailable');
+            }
             if (state.inFlight > MAX_CALLS_IN_FLIGHT) {
                 throw new Refusal('rate_limited', undefined, { retryAfterMs: SECOND_MS });
             }
@@ -87,5 +93,6 @@ export class MessagesGateway {
         }
         state.inFlight -= 1;
         acknowledge?.(reply);
+        end(this.calls.has(event) ? event : 'other', reply.code ?? 'ok');
     }
 }

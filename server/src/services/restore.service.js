@@ -7,10 +7,17 @@ import { MessagesService } from './messages.service.js';
 @Injectable()
 @Dependencies(Database, KeysService, MessagesService)
 export class RestoreService {
+    #steps = [];
+
     constructor(database, keys, messages) {
         this.rings = database.keyRings;
         this.keys = keys;
         this.messages = messages;
+    }
+
+    /** `step()` ends something else that a backup could bring back. */
+    addStep(step) {
+        this.#steps.push(step);
     }
 
     /**
@@ -24,6 +31,9 @@ export class RestoreService {
             devices += rings.length;
             await Promise.all(rings.map(({ _id }) => this.keys.empty(_id)));
         });
+        for (const step of this.#steps) {
+            await step();
+        }
         return { messages, devices };
     }
 }
