@@ -13,11 +13,15 @@ const ESM_PACKAGES = [
 ].join('|');
 
 /** Rules, formats and the server, driven from Node. Screens run in the client's own projects. */
-const node = {
+export const node = {
     displayName: 'node',
     testEnvironment: 'node',
     testMatch: ['<rootDir>/**/*.spec.js'],
-    testPathIgnorePatterns: ['/node_modules/', '/dist/', '<rootDir>/acceptance/'],
+    testPathIgnorePatterns: [
+        '/node_modules/',
+        '/dist/',
+        '<rootDir>/(acceptance|cluster|packaging)/',
+    ],
     transform: {
         '\\.js$': [
             'babel-jest',
