@@ -47,12 +47,23 @@ export const peopleIn = (conversations) =>
             .map(({ userId, displayName }) => [userId, { displayName }]),
     ]);
 
+/**
+ * This device counts with the key that it really has. Were the server believed, it could give both
+ * people the same false key, and their fingerprints would still match.
+ */
+const ownDevices = (life, { devices }) => {
+    const { deviceId: id } = life.get();
+    const { publicKey } = life.secrets.get('identity');
+    const { platform } = life.ports.deviceInfo;
+    return [{ id, publicKey, platform }, ...devices.filter((device) => device.id !== id)];
+};
+
 export const phaseFor = (user) => (user.displayName ? 'ready' : 'needsProfile');
 
 /** This device's copy of who is who: the user, their contacts and their conversations. */
 export const createDirectory = (life, { trust }) => ({
     putUser: async (user) => {
-        const seen = trust.seeDirectory([{ userId: user.id, devices: user.devices }]);
+        const seen = trust.seeDirectory([{ userId: user.id, devices: ownDevices(life, user) }]);
         life.set((state) => ({
             ...mergeChanged({ user: state.user }, { user }),
             phase: phaseFor(user),

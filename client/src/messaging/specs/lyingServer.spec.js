@@ -4,7 +4,7 @@ import { toBase64 } from '@mayfly/protocol/bytes';
 import { MAX_KEYS_PER_SENDER } from '@mayfly/protocol/limits';
 import nacl from 'tweetnacl';
 
-import { startGroup } from '../../../../testing/people.js';
+import { startDirect, startGroup } from '../../../../testing/people.js';
 import { setUpWorld } from '../../../../testing/world.js';
 import { selectConversation } from '../views/conversation.js';
 import { selectMe, selectPerson } from '../views/people.js';
@@ -196,6 +196,29 @@ describe('when the server adds a person', () => {
         await addGhost(creator);
         expect(creator.timeline(group).at(-1).text).toBe('Ghost joined');
     });
+});
+
+test('fingerprints differ when the server gives both people the same false key', async () => {
+    const falseKey = newKey();
+    const falsify = (person) => ({
+        ...person,
+        devices: person.devices.map((device) => ({ ...device, publicKey: falseKey })),
+    });
+    const [victim, contact] = await Promise.all([world.signIn(), world.signIn()]);
+    // Both meet the false key first, so that neither has a pin to warn them.
+    victim.stop();
+    delete victim.ports.records.values[`pins:${victim.id}`];
+    lie(victim, 'sync', ({ user }) => ({ user: falsify(user) }));
+    await victim.restart();
+    lie(contact, 'createConversation', ({ conversation }) => ({
+        conversation: { ...conversation, members: conversation.members.map(falsify) },
+    }));
+    contact.line.hears = () => false;
+    await startDirect(contact, victim);
+
+    const seen = selectPerson(contact.state(), victim.id);
+    expect(seen.devices).toMatchObject([{ publicKey: falseKey }]);
+    expect(selectMe(victim.state()).fingerprint).not.toBe(seen.fingerprint);
 });
 
 test('a key that the server merely stops mentioning is kept', async () => {
