@@ -3,6 +3,9 @@ import { setImmediate } from 'node:timers/promises';
 
 import { chooseCipher } from '@mayfly/protocol/sealing/cipher';
 
+import { createTransfers } from '../client/src/device/transfers.web.js';
+import { createBlobFiles } from '../client/src/storage/blobFiles.js';
+
 const createSignal = () => {
     const listeners = new Set();
     return {
@@ -37,11 +40,29 @@ export const createMemoryStore = (values = {}) => {
     return store;
 };
 
+/** The web's own files and transfers, with a map for its database. Node cannot draw a picture. */
+const createAttachmentPorts = () => {
+    const saved = new Map();
+    const files = createBlobFiles({
+        get: async (id) => saved.get(id),
+        put: async (id, blob) => saved.set(id, blob),
+        delete: async (id) => saved.delete(id),
+        keys: async () => [...saved.keys()],
+        clear: async () => saved.clear(),
+    });
+    const media = {
+        redraw: async ({ blob }) => files.scratch.adopt(blob),
+        loadViewer: async () => {},
+    };
+    return { files, transfers: createTransfers(files), media };
+};
+
 /** What a phone would provide, for running the real client rules in Node. */
 export const createHeadlessPorts = ({ platform = 'ios', supportsShield = true, cipher } = {}) => {
     const screenshots = createSignal();
     const notifications = [];
     return {
+        ...createAttachmentPorts(),
         records: createMemoryStore(),
         secrets: createMemoryStore(),
         cipher: cipher ?? chooseCipher(crypto, { pause: () => setImmediate() }),

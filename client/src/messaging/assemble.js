@@ -1,5 +1,6 @@
 import { createAccount } from './account.js';
 import { createAlerts } from './alerts.js';
+import { createAttachments } from './attachments/attachments.js';
 import { startCache } from './cache.js';
 import { createConnection } from './connection.js';
 import { createContacts } from './contacts.js';
@@ -34,6 +35,7 @@ export const assemble = (life, { store, wipe }) => {
     parts.receipts = createReceipts(life, parts);
     parts.deliver = createDelivery(life, parts);
     parts.outbox = createOutbox(life, parts);
+    parts.attachments = createAttachments(life, parts);
     parts.opening = createOpening(life, parts);
     parts.reading = createReading(life, parts);
     parts.contacts = createContacts(parts);

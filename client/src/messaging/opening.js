@@ -6,6 +6,7 @@ import { openEnvelope } from '@mayfly/protocol/sealing/envelope';
 import { v4 as newId } from 'uuid';
 
 import { log } from '../logger.js';
+import { createDownloads } from './attachments/downloads.js';
 import { failure, offline } from './failures.js';
 import { deletions } from './savedValues.js';
 
@@ -15,6 +16,7 @@ const FINAL = new Set(['gone', 'not_found', 'tampered', 'already_opened']);
 /** The one reading of a message: claim it, open it, and make sure that it cannot open again. */
 export const createOpening = (life, { connection, sync, mailbox, keyring, trust, receipts }) => {
     const { records, ports } = life;
+    const download = createDownloads(life, { connection, sync, mailbox });
 
     sync.onDone(() => {
         const orphans = records
@@ -83,11 +85,13 @@ export const createOpening = (life, { connection, sync, mailbox, keyring, trust,
         }
     };
 
-    const openOnce = async (message, signal) => {
+    const openOnce = async (message, attachment, signal) => {
         const reply = await claim(message.id);
         const { contentKey, sealedContent } = await unseal(message, reply);
         try {
-            const content = contentOf(message, sealedContent);
+            const content = attachment
+                ? await attachment.open(sealedContent, contentKey)
+                : contentOf(message, sealedContent);
             // Whoever left before this point keeps their claim, and can come back to the message.
             if (signal.aborted) {
                 return null;
@@ -116,10 +120,15 @@ export const createOpening = (life, { connection, sync, mailbox, keyring, trust,
         },
 
         /** The content, or null if `signal` was aborted in time to keep the message. */
-        open: async (message, { signal }) => {
+        open: async (message, { signal, onProgress }) => {
+            let attachment = null;
             try {
-                return signal.aborted ? null : await openOnce(message, signal);
+                if (message.type !== 'text' && !signal.aborted) {
+                    attachment = await download(message, { signal, onProgress });
+                }
+                return signal.aborted ? null : await openOnce(message, attachment, signal);
             } catch (error) {
+                attachment?.discard();
                 if (FINAL.has(error.code)) {
                     await finish(message.id);
                     sync.soon();

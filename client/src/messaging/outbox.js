@@ -6,6 +6,7 @@ import { newContentKey, sealBody } from '@mayfly/protocol/sealing/body';
 import { v4 as newId } from 'uuid';
 
 import { log } from '../logger.js';
+import { createUploads } from './attachments/uploads.js';
 import { asRefusal, isPassing } from './failures.js';
 import { createOutboxEntries } from './outboxEntries.js';
 import { requireWritable } from './views/conversation.js';
@@ -21,8 +22,9 @@ import { createWorker } from './worker.js';
 const IN_LINE = new Set(['sealing', 'queued', 'needsTrust']);
 
 /** Sends messages in order, exactly once, whatever happens to the connection or the app. */
-export const createOutbox = (life, { connection, sync, mailbox, trust, deliver }) => {
+export const createOutbox = (life, { store, connection, sync, mailbox, trust, deliver }) => {
     const entries = createOutboxEntries(life);
+    const uploads = createUploads(life, { store, connection, entries });
     const lanes = new Map();
 
     const sendEntry = async (entry) => {
@@ -36,7 +38,9 @@ export const createOutbox = (life, { connection, sync, mailbox, trust, deliver }
             return entries.update(id, { inDoubt: false });
         }
         try {
-            const message = await deliver(entry, () => Boolean(entries.find(id)));
+            const message = await uploads.before(entry, () =>
+                deliver(entry, () => Boolean(entries.find(id))),
+            );
             if (message) {
                 await mailbox.put([message]);
                 await entries.remove([id]);
@@ -108,7 +112,7 @@ export const createOutbox = (life, { connection, sync, mailbox, trust, deliver }
             await entries.saveSealed(id, { body, attachment }, toBase64(contentKey));
             return id;
         } catch (error) {
-            entries.forget([id]);
+            entries.abandon(id);
             throw error;
         } finally {
             contentKey.fill(0);
@@ -125,6 +129,12 @@ export const createOutbox = (life, { connection, sync, mailbox, trust, deliver }
             return enqueue(conversationId, 'text', () => ({ content: { text } }));
         },
 
+        /** The same for a draft of an attachment. */
+        sendDraft: (conversationId, draft) =>
+            enqueue(conversationId, draft.type, (contentKey, id) =>
+                uploads.seal(draft, contentKey, id),
+            ),
+
         /** Sends a failed or stale message after all. */
         retry: async (id) => {
             await entries.save(id, { state: 'queued', failure: null, queuedAt: Date.now() });
@@ -132,7 +142,9 @@ export const createOutbox = (life, { connection, sync, mailbox, trust, deliver }
         },
 
         discard: async (id) => {
+            const entry = entries.find(id);
             await entries.remove([id]);
+            uploads.withdraw(entry);
             wakeAll();
         },
 

@@ -1,12 +1,17 @@
+import { log } from '../logger.js';
 import { deletions } from './savedValues.js';
+
+const idsOf = (entries) => entries.map(({ id }) => id);
 
 /**
  * The outbox's entries, in the store and on disk. A record holds only ciphertext; its content key
  * is a secret, written before the record and erased before it. So a record without its key was
- * settled, and a key without its record was never queued.
+ * settled, and a key without its record was never queued. An attachment's sealed file has the
+ * entry's id; it is written first and removed last.
  */
 export const createOutboxEntries = (life) => {
     const { records, secrets } = life;
+    const { queue } = life.ports.files;
     let lastPlace = 0;
 
     const find = (id) => life.get().outbox.find((entry) => entry.id === id);
@@ -18,6 +23,11 @@ export const createOutboxEntries = (life) => {
 
     const forget = (ids) =>
         life.set(({ outbox }) => ({ outbox: outbox.filter(({ id }) => !ids.includes(id)) }));
+
+    const removeFiles = (ids) =>
+        Promise.all(ids.map((id) => queue.remove(id))).catch((error) =>
+            log.warn('A sealed file is left until the next start', error),
+        );
 
     const erase = async (ids) => {
         await secrets.write(deletions('contentKey', ids));
@@ -35,7 +45,12 @@ export const createOutboxEntries = (life) => {
         find,
         update,
         save,
-        forget,
+
+        /** Drops an entry that could not be saved. */
+        abandon: (id) => {
+            forget([id]);
+            removeFiles([id]);
+        },
 
         load: async () => {
             const ids = new Set(
@@ -47,6 +62,7 @@ export const createOutboxEntries = (life) => {
             outbox.sort((a, b) => a.place - b.place);
             lastPlace = outbox.at(-1)?.place ?? 0;
             life.set({ outbox });
+            await removeFiles((await queue.list()).filter((id) => !isWhole(id)));
         },
 
         // A counter keeps the order, because the device's clock can be set back.
@@ -60,19 +76,18 @@ export const createOutboxEntries = (life) => {
             await save(id, { ...sealed, state: 'queued' });
             if (!find(id)) {
                 await erase([id]);
+                await removeFiles([id]);
             }
         },
 
         /** Ignores ids that are not in the outbox. */
         remove: async (ids) => {
             const named = new Set(ids);
-            const present = life
-                .get()
-                .outbox.map(({ id }) => id)
-                .filter((id) => named.has(id));
+            const present = life.get().outbox.filter(({ id }) => named.has(id));
             if (present.length > 0) {
-                await erase(present);
-                forget(present);
+                await erase(idsOf(present));
+                forget(idsOf(present));
+                await removeFiles(idsOf(present.filter(({ attachment }) => attachment)));
             }
         },
     };

@@ -67,7 +67,10 @@ const createReader = (life, { opening, receipts, turns }, messageId) => {
             const content = await turns.runExclusive(async () => {
                 const message = await opening.check(messageId);
                 await raiseShield();
-                return opening.open(message, { signal });
+                return opening.open(message, {
+                    signal,
+                    onProgress: (progress) => set({ progress }),
+                });
             });
             set({ phase: 'open', content, progress: null });
             touch();
