@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { selectTimeline } from '../messaging/views/timeline.js';
 import { Composer } from './conversation/Composer.jsx';
@@ -87,8 +87,11 @@ export const Conversation = withConversation(({ conversation, navigation }) => {
                     listRef={list}
                 />
             )}
-            <OwnNewDevices onReview={() => navigation.navigate('Devices')} />
-            <NewDevices people={changed} onReview={showInfo} />
+            {/* On a small screen with the keyboard up, these give way to the composer. */}
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.notices}>
+                <OwnNewDevices onReview={() => navigation.navigate('Devices')} />
+                <NewDevices people={changed} onReview={showInfo} />
+            </ScrollView>
             {unwritable ? (
                 <Unwritable conversation={conversation} />
             ) : (
@@ -103,3 +106,5 @@ export const Conversation = withConversation(({ conversation, navigation }) => {
         </Page>
     );
 });
+
+const styles = StyleSheet.create({ notices: { flexGrow: 0 } });

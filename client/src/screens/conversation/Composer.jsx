@@ -32,7 +32,7 @@ const PROTECTIONS = {
 };
 
 export const Composer = ({ conversation: { id, protection }, onSent }) => {
-    const { colors, dark } = useTheme();
+    const { colors } = useTheme();
     const messenger = useMessenger();
     const input = useRef(null);
     const [text, setText] = useDraft(id);
@@ -88,7 +88,6 @@ export const Composer = ({ conversation: { id, protection }, onSent }) => {
                     aria-label="Message"
                     placeholder="Sealed message"
                     placeholderTextColor={colors.onSurfaceVariant}
-                    keyboardAppearance={dark ? 'dark' : 'light'}
                     value={text}
                     onChangeText={setText}
                     onKeyPress={onKeyPress}

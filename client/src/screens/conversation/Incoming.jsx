@@ -47,6 +47,6 @@ export const Incoming = ({ item, joins, inGroup, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingRight: 28 },
+    line: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, paddingRight: 16 },
     avatar: { width: AVATAR_SIZE },
 });

@@ -114,9 +114,18 @@ export const Outgoing = ({ item, joins, onDetails }) => {
                 onPress={showDetails}
                 onLongPress={showDetails}
             >
-                <Status icon={status.icon} text={status.text} tone={status.tone} />
-                {remarks.map((remark) => (
-                    <Status key={remark.text} {...remark} />
+                <Status
+                    icon={status.icon}
+                    text={status.text}
+                    tone={status.tone}
+                    style={remarks.length > 0 && styles.wholeLine}
+                />
+                {remarks.map((remark, index) => (
+                    <Status
+                        key={remark.text}
+                        {...remark}
+                        style={index < remarks.length - 1 && styles.wholeLine}
+                    />
                 ))}
             </Bubble>
         </View>
@@ -124,7 +133,8 @@ export const Outgoing = ({ item, joins, onDetails }) => {
 };
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', justifyContent: 'flex-end', paddingLeft: 36 },
+    line: { flexDirection: 'row', justifyContent: 'flex-end', paddingLeft: 24 },
+    wholeLine: { width: '100%' },
     choices: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     },
     card: { borderRadius: 12 },
     sentence: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', gap: 12, paddingVertical: 10 },
-    long: { flexBasis: 340, flexShrink: 1, marginBottom: -6 },
+    long: { flexBasis: 340, flexShrink: 1 },
     text: { flex: 1 },
     actions: { flexDirection: 'row', marginRight: -8 },
 });

@@ -14,7 +14,7 @@ export const Counter = ({ text, maxChars, style }) => {
     const from = maxChars * COUNT_FROM;
     const count = text.length < from ? 0 : countChars(text.trim());
     return count < from ? null : (
-        <Note small style={[count > maxChars && { color: colors.error }, style]}>
+        <Note small style={[styles.counter, count > maxChars && { color: colors.error }, style]}>
             {`${formatCount(count)} / ${formatCount(maxChars)}`}
         </Note>
     );
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     outline: { borderRadius: 12 },
     below: { flexDirection: 'row', justifyContent: 'flex-end', gap: 12, paddingHorizontal: 4 },
     remark: { flex: 1, paddingTop: 6, fontSize: 13 },
+    counter: { flexShrink: 0 },
     count: { paddingTop: 6 },
 });

@@ -1,7 +1,9 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
+import { matchSystemParts } from '../../device/appearance';
 import { SnackbarHost } from './Snackbar.jsx';
 import { THEMES } from './themes.js';
 
@@ -21,6 +23,7 @@ const SETTINGS = {
 /** Gives everything inside it a theme and a snackbar. */
 export const Look = ({ themeId, children }) => {
     const theme = THEMES[themeId] ?? THEMES.default;
+    useEffect(() => matchSystemParts(theme), [theme]);
     return (
         <PaperProvider theme={theme} settings={SETTINGS}>
             <StatusBar style={theme.dark ? 'light' : 'dark'} />

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+    KeyboardAvoidingView,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +29,8 @@ export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
         paddingRight: insets.right,
         paddingBottom: tab ? 0 : insets.bottom,
     };
+    const { width } = useWindowDimensions();
+    const edges = width > COLUMN_WIDTH && [styles.edges, { borderColor: colors.outlineVariant }];
     return (
         <KeyboardAvoidingView
             behavior="padding"
@@ -35,7 +43,7 @@ export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
                 right={connects && <ConnectionIcon />}
                 {...header}
             />
-            <View style={[styles.column, clearance]}>
+            <View style={[styles.column, clearance, edges]}>
                 {connects && <OfflineBanner />}
                 {layout === 'fill' ? (
                     <View style={styles.fill}>{children}</View>
@@ -56,6 +64,10 @@ export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    edges: {
+        borderLeftWidth: StyleSheet.hairlineWidth,
+        borderRightWidth: StyleSheet.hairlineWidth,
+    },
     form: { flexGrow: 1, padding: GUTTER, gap: GUTTER },
     rows: { flexGrow: 1, paddingBottom: 2 * GUTTER },
     footer: { padding: GUTTER, gap: 8 },

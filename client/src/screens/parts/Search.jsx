@@ -7,7 +7,7 @@ import { GUTTER, TARGET } from './themes.js';
 
 /** The box above a list that narrows it. */
 export const Search = ({ label, value, onChangeText, ...props }) => {
-    const { colors, dark } = useTheme();
+    const { colors } = useTheme();
     const [focused, setFocused] = useState(false);
     return (
         <View style={[styles.box, { borderColor: focused ? colors.primary : colors.outline }]}>
@@ -16,7 +16,6 @@ export const Search = ({ label, value, onChangeText, ...props }) => {
                 aria-label={label}
                 placeholder={label}
                 placeholderTextColor={colors.onSurfaceVariant}
-                keyboardAppearance={dark ? 'dark' : 'light'}
                 autoCapitalize="none"
                 autoCorrect={false}
                 autoComplete="off"

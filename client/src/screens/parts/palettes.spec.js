@@ -18,7 +18,15 @@ const contrast = (...pair) => {
     return (lighter + 0.05) / (darker + 0.05);
 };
 
-const GROUNDS = ['background', 'surface', 'header', 'row', 'primaryContainer'];
+const GROUNDS = [
+    'background',
+    'surface',
+    'header',
+    'row',
+    'primaryContainer',
+    'warningContainer',
+    'errorContainer',
+];
 const INKS = ['onSurface', 'onSurfaceVariant', 'primary', 'green', 'error'];
 const TEXT_PAIRS = [
     ...GROUNDS.flatMap((ground) => INKS.map((ink) => [ink, ground])),
