@@ -12,7 +12,9 @@ const watch = async (context, faults) => {
     await context.exposeFunction('reportViolation', (what) => faults.push(`CSP: ${what}`));
     await context.addInitScript(() =>
         document.addEventListener('securitypolicyviolation', (event) =>
-            window.reportViolation(`${event.violatedDirective} ${event.blockedURI} at ${event.sourceFile}:${event.lineNumber}:${event.columnNumber}`),
+            window.reportViolation(
+                `${event.violatedDirective} ${event.blockedURI} at ${event.sourceFile}:${event.lineNumber}:${event.columnNumber}`,
+            ),
         ),
     );
 };
