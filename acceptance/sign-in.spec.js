@@ -1,4 +1,4 @@
-import { MAX_DEVICES } from '@mayfly/protocol/limits';
+import { HOUR_MS, MAX_DEVICES } from '@mayfly/protocol/limits';
 
 import { expect, test } from './people.js';
 import { Person } from './person.js';
@@ -79,16 +79,19 @@ test('signing out warns of unread and unsent messages, and can be done offline',
     await expect(person.sealed.or(person.outgoing)).toHaveCount(0);
 });
 
-test('at the limit of devices, removing one finishes signing in', async ({ people }) => {
+test('at the limit of devices, removing one finishes signing in', async ({ people, server }) => {
     const { email } = await people.headless();
     for (let count = 1; count < MAX_DEVICES; count += 1) {
         await people.headless({ email });
     }
+    // Those sign-ins used the hour's allowance of codes. The clock goes back for the next test.
+    await server.advanceClock(HOUR_MS);
     const person = await people.arrive({ email });
     await person.requestCode();
     await person.field('6-digit code').fill('000000');
-
     await expect(person.text('Too many devices')).toBeVisible();
+    await server.advanceClock(-HOUR_MS);
+
     await expect(person.row('Remove iPhone')).toHaveCount(MAX_DEVICES);
     await person.row('Remove iPhone').first().click();
     await person.confirm('Remove');
