@@ -4,7 +4,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { formatClock } from '../parts/time.js';
 
 // One width for all: a bubble says nothing of how long its message is.
-const WIDTH = 272;
+const WIDTH = 252;
 const ROUND = 18;
 const JOINED = 6;
 
