@@ -26,6 +26,10 @@
             :focus-visible {
                 outline-offset: -2px;
             }
+            /* Paper rounds and clips the view around a button, and the ring must follow it. */
+            button:focus-visible {
+                border-radius: inherit;
+            }
             /* Fields show focus by their own border. */
             input:focus-visible,
             textarea:focus-visible {

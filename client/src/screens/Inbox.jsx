@@ -6,6 +6,7 @@ import { FAB, useTheme } from 'react-native-paper';
 import { selectInbox } from '../messaging/views/inbox.js';
 import { InboxRow } from './inbox/InboxRow.jsx';
 import { Problem } from './parts/Banner.jsx';
+import { useIsCatchingUp } from './parts/Connection.jsx';
 import { Mark } from './parts/Mark.jsx';
 import { useMessenger, useMessengerState } from './parts/messenger.jsx';
 import { Page } from './parts/Page.jsx';
@@ -19,16 +20,13 @@ import { OwnNewDevices } from './people/NewDevices.jsx';
 // Fewer conversations than this fit on a screen or so, and need no search.
 const SEARCH_FROM = 12;
 
-const selectIsLoading = ({ synced, connection, syncError }) =>
-    !synced && connection !== 'offline' && !syncError;
-
 const matching = (rows, query) => {
     const words = foldForSearch(query);
     return words ? rows.filter(({ title }) => foldForSearch(title).includes(words)) : rows;
 };
 
 const Nothing = ({ query }) => {
-    const isLoading = useMessengerState(selectIsLoading);
+    const isLoading = useIsCatchingUp();
     if (query) {
         return <Empty icon="magnify" title="No conversation has that name." />;
     }

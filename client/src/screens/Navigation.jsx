@@ -11,7 +11,6 @@ import { push } from '../device/push';
 import { selectUnreadCount } from '../messaging/views/inbox.js';
 import { IncomingUrls } from './links/slots.jsx';
 import { useMessengerState } from './parts/messenger.jsx';
-import { showConversation } from './parts/showConversation.js';
 import { ticketRoute } from './premium/slots.jsx';
 import { routesFor } from './routes.js';
 
@@ -32,7 +31,7 @@ const NotificationTaps = ({ navigation }) => {
                 if (kind === 'ticket') {
                     navigation.navigate(...ticketRoute(id));
                 } else {
-                    showConversation(navigation, id);
+                    navigation.navigate('Conversation', { conversationId: id });
                 }
             }),
         [navigation],

@@ -14,19 +14,16 @@ const JOINED = 6;
  */
 export const Bubble = ({ side, joins, paint, icon, title, at, footer, children, ...press }) => {
     const { fontScale } = useWindowDimensions();
-    const corners = {
-        borderRadius: ROUND,
-        [`borderTop${side}Radius`]: joins.above ? JOINED : ROUND,
-        [`borderBottom${side}Radius`]: JOINED,
-    };
     const shape = {
         width: WIDTH * Math.max(1, fontScale),
         backgroundColor: paint.ground,
         borderColor: paint.edge ?? paint.ground,
+        [`borderTop${side}Radius`]: joins.above ? JOINED : ROUND,
+        [`borderBottom${side}Radius`]: JOINED,
     };
     return (
-        <View style={[styles.bubble, corners, shape]}>
-            <TouchableRipple role="button" style={!footer && corners} {...press}>
+        <View style={[styles.bubble, shape]}>
+            <TouchableRipple role="button" {...press}>
                 <View style={styles.content}>
                     <View style={[styles.disc, { backgroundColor: paint.disc }]}>
                         <Icon source={icon} size={20} color={paint.icon} />
@@ -57,6 +54,7 @@ const styles = StyleSheet.create({
     bubble: {
         flexShrink: 1,
         borderWidth: 1,
+        borderRadius: ROUND,
         overflow: 'hidden',
     },
     content: { flexDirection: 'row', gap: 10, padding: 9, paddingRight: 13 },

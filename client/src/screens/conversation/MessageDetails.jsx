@@ -53,7 +53,7 @@ export const MessageDetails = ({ item, onOpen, onDismiss }) => {
                     danger
                     icon="undo-variant"
                     title="Retract"
-                    detail="Nobody has read it, and nobody will."
+                    detail="Take it back before anyone reads it."
                     aria-label="Retract"
                     onPress={() => act.run('retract')}
                 />

@@ -70,7 +70,7 @@ const Choices = ({ item: { id, type, status, failure, progress } }) => {
         <View style={[styles.choices, { borderColor: colors.outlineVariant }]}>
             {isUploading && (
                 <View style={styles.progress}>
-                    <ProgressBar aria-label="Upload" animatedValue={progress ?? 0} />
+                    <ProgressBar aria-label="Upload" progress={progress ?? 0} />
                 </View>
             )}
             <Button mode="text" onPress={discard.run}>

@@ -12,6 +12,12 @@ const STATES = {
 
 export const useConnection = () => useMessengerState((state) => state.connection);
 
+/** Whether the first sync is under way, so that what is missing may be about to arrive. */
+export const useIsCatchingUp = () =>
+    useMessengerState(
+        ({ synced, connection, syncError }) => !synced && connection !== 'offline' && !syncError,
+    );
+
 export const ConnectionIcon = () => {
     const { colors } = useTheme();
     const { icon, label, color } = STATES[useConnection()];

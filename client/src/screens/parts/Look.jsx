@@ -27,6 +27,8 @@ export const Look = ({ themeId, children }) => {
     return (
         <PaperProvider theme={theme} settings={SETTINGS}>
             <StatusBar style={theme.dark ? 'light' : 'dark'} />
+            {/* The first icon fetches the font, and the offline banner's would be too late. */}
+            <MaterialDesignIcons aria-hidden name="lock" style={{ display: 'none' }} />
             <SnackbarHost>{children}</SnackbarHost>
         </PaperProvider>
     );
