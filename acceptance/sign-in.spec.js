@@ -12,6 +12,10 @@ test('the sign-in form explains each mistake, and keeps what was typed', async (
     await address.press('Enter');
     await expect(person.page.getByRole('alert')).toContainText('like name@example.com');
 
+    // The offline banner has an icon, so its font must have come while there was a network.
+    await expect
+        .poll(() => person.page.evaluate(() => [...document.fonts].map(({ status }) => status)))
+        .toContain('loaded');
     await person.context.setOffline(true);
     await address.fill(person.email.toUpperCase());
     await person.button('Continue').click();

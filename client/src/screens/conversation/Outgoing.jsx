@@ -70,7 +70,11 @@ const Choices = ({ item: { id, type, status, failure, progress } }) => {
         <View style={[styles.choices, { borderColor: colors.outlineVariant }]}>
             {isUploading && (
                 <View style={styles.progress}>
-                    <ProgressBar aria-label="Upload" progress={progress ?? 0} />
+                    <ProgressBar
+                        aria-label="Upload"
+                        progress={progress ?? 0}
+                        indeterminate={progress === null}
+                    />
                 </View>
             )}
             <Button mode="text" onPress={discard.run}>
