@@ -4,15 +4,18 @@ import { startServer } from './server.js';
  * One server for a whole spec file; its fields are there once `beforeAll` has run. Nothing that a
  * spec does may make the server log a failure.
  */
-export const useServer = (options) => {
+export const useServer = (getOptions) => {
     const server = {};
-    beforeAll(async () => Object.assign(server, await startServer(options)));
+    beforeAll(async () => Object.assign(server, await startServer(getOptions?.())));
     afterAll(async () => {
         await server.stop();
         expect(server.output()).not.toContain('ERROR');
     });
     return server;
 };
+
+/** What `storedContent` gives for a message that is gone. */
+export const NO_CONTENT = { body: null, envelopes: [] };
 
 export const refusal = (code, fields) => ({
     ok: false,

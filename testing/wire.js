@@ -15,6 +15,14 @@ const BODY_BYTES = 297;
 export const times = (count, work) =>
     Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 
+export const inTurn = async (count, work) => {
+    const results = [];
+    for (let index = 0; index < count; index += 1) {
+        results.push(await work(index));
+    }
+    return results;
+};
+
 export const randomBase64 = (size) => randomBytes(size).toString('base64');
 export const newKey = () => ({ id: randomUUID(), publicKey: randomBase64(KEY_BYTES) });
 export const newKeys = (count) => Array.from({ length: count }, newKey);
@@ -110,11 +118,11 @@ export class WireClient {
         return this.hints.filter((hint) => hint.event === event);
     }
 
-    async register({ keys = KEY_STOCK, ...fields } = {}) {
+    async register({ keys = KEY_STOCK, keepHints, ...fields } = {}) {
         this.registration = { ...newRegistration(), ...fields };
         this.deviceId = (await must(this.http('POST', '/devices', this.registration))).device.id;
         await this.uploadKeys({ oneTimeKeys: newKeys(keys) });
-        return this.connect();
+        return this.connect({ keepHints });
     }
 
     uploadKeys(body) {
@@ -197,3 +205,9 @@ export const signUp = async (server, { email, name, ...device } = {}) => {
 };
 
 export const signUpMany = (server, count, options) => times(count, () => signUp(server, options));
+
+/** Two people and their direct conversation. */
+export const newPair = async (server, options) => {
+    const [sender, recipient] = await signUpMany(server, 2, options);
+    return { sender, recipient, conversationId: await sender.startDirect(recipient) };
+};

@@ -41,3 +41,16 @@ export class Batcher {
         this.#schedule();
     }
 }
+
+/**
+ * Runs jobs in waves. Jobs that start together reach each of their database calls together, where
+ * jobs that trickled in would each make their own.
+ */
+export const inWaves = () => {
+    const waves = new Batcher(async (entries) => {
+        await Promise.all(
+            entries.map(({ request: job, resolve, reject }) => job().then(resolve, reject)),
+        );
+    });
+    return (job) => waves.add(job);
+};

@@ -1,5 +1,6 @@
 import { Batcher } from './batcher.js';
 import { changedFields } from './changed-fields.js';
+import { isDuplicate } from './outage.js';
 import { FORMAT } from './schemas/define.js';
 
 /** A write is acknowledged once it is in the journal, on a majority where there are replicas. */
@@ -8,13 +9,22 @@ const UNJOURNALED = { w: 1, journal: false };
 // A write that has not landed by then is given up, which bounds how late a change can appear.
 const WRITE_TIMEOUT_MS = 10_000;
 const WALK_BATCH = 200;
+// Only this driver wrote the strings, and checking them again walks every byte of ciphertext.
+const TRUSTED_TEXT = { enableUtf8Validation: false };
 
-const didApply = (results, index) => {
-    const update = results.updateResults.get(index);
-    return update
-        ? update.didUpsert || update.modifiedCount > 0
-        : results.deleteResults.get(index).deletedCount > 0;
-};
+const didApply = (results, index) =>
+    Boolean(
+        results?.insertResults.has(index) ||
+        results?.updateResults.get(index)?.modifiedCount ||
+        results?.deleteResults.get(index)?.deletedCount,
+    );
+
+/** An insert that lost to another process stops a bulk write, and leaves the rest to go again. */
+const onlyLostAnInsert = ({ writeErrors, writeConcernErrors, cause }) =>
+    writeErrors?.size > 0 &&
+    !writeConcernErrors.length &&
+    !cause &&
+    [...writeErrors.values()].every(isDuplicate);
 
 /**
  * One collection of documents that are read by id and changed by compare-and-swap on `revision`.
@@ -55,7 +65,7 @@ export class Store {
         return this.#changes.add({ id, edit });
     }
 
-    /** Outside any batch, for a document that a unique index may refuse: that would fail the batch. */
+    /** For a document that a unique index other than the id's may refuse, which `change` cannot take. */
     async insert(_id, fields) {
         const document = { _id, format: FORMAT, revision: 1, ...fields };
         await this.collection.insertOne(document);
@@ -102,7 +112,7 @@ export class Store {
     async #find(ids) {
         const unique = [...new Set(ids)];
         const found = await this.collection
-            .find({ _id: { $in: unique } }, { batchSize: unique.length + 1 })
+            .find({ _id: { $in: unique } }, { batchSize: unique.length + 1, ...TRUSTED_TEXT })
             .toArray();
         return new Map(found.map((document) => [document._id, document]));
     }
@@ -163,7 +173,7 @@ export class Store {
 
     #swap(_id, stored, latest) {
         if (!stored) {
-            return this.upsert(_id, { $setOnInsert: latest });
+            return this.#write('insertOne', { document: { format: FORMAT, ...latest } });
         }
         const filter = { _id, revision: stored.revision };
         return latest
@@ -171,14 +181,21 @@ export class Store {
             : this.#write('deleteOne', { filter });
     }
 
-    #commit(writes) {
+    async #commit(writes) {
         // What was read may not be in the journal yet. A write that matches nothing still waits for it.
         const flush = this.#write('deleteOne', { filter: { _id: '' } });
-        return this.#client.bulkWrite(writes.length ? writes : [flush], {
-            writeConcern: this.#writeConcern,
-            verboseResults: true,
-            ignoreUndefined: true,
-            timeoutMS: WRITE_TIMEOUT_MS,
-        });
+        try {
+            return await this.#client.bulkWrite(writes.length ? writes : [flush], {
+                writeConcern: this.#writeConcern,
+                verboseResults: true,
+                ignoreUndefined: true,
+                timeoutMS: WRITE_TIMEOUT_MS,
+            });
+        } catch (error) {
+            if (onlyLostAnInsert(error)) {
+                return error.partialResult;
+            }
+            throw error;
+        }
     }
 }

@@ -108,13 +108,17 @@ export class DevicesService {
     /** Also clears the ring of a registration that was cut off before it reached the account. */
     async #settle({ userId, deviceId }) {
         const user = await this.users.get(userId);
-        if (!user?.devices.some(({ id }) => id === deviceId)) {
+        const isGone = !user?.devices.some(({ id }) => id === deviceId);
+        if (isGone) {
             this.notifier.disconnect([deviceId]);
+        }
+        // Before the envelopes are looked for: it is how a send in flight learns of the removal.
+        await this.conversations.announce(userId);
+        if (isGone) {
             await Promise.all([
                 this.keys.deleteRing(deviceId),
                 this.messages.reconcileHeldBy([deviceId]),
             ]);
         }
-        await this.conversations.announce(userId);
     }
 }

@@ -14,21 +14,27 @@ import * as rings from './rules/key-ring.js';
 import { KEY_UPLOADS } from './rules/rate-limits.js';
 import { later, SETTLE_MS } from './rules/timing.js';
 import { callingDevice } from './sessions.service.js';
+import { Sweeper } from './sweeper.js';
 
 // A ring's holds are settled each time it has gathered this many more.
 const SETTLE_EVERY_HOLDS = 40;
 
 /** Each device's ring of keys: uploads, holds, and which keys the device must erase. */
 @Injectable()
-@Dependencies(Database, Clock, Notifier, RateLimiter)
+@Dependencies(Database, Clock, Notifier, RateLimiter, Sweeper)
 export class KeysService {
-    constructor(database, clock, notifier, limiter) {
+    constructor(database, clock, notifier, limiter, sweeper) {
         this.rings = database.keyRings;
         this.pastKeys = database.pastKeys;
         this.messages = database.messages;
         this.clock = clock;
         this.notifier = notifier;
         this.limiter = limiter;
+        sweeper.add('holds', () =>
+            this.rings.inBatches({ dueAt: { $lte: clock.now() } }, {}, (due) =>
+                Promise.all(due.map((ring) => this.#dropSettledHolds(ring))),
+            ),
+        );
     }
 
     /** A write for `alongside`. */
@@ -152,18 +158,26 @@ export class KeysService {
     }
 
     /** Looks up the messages that the ring's holds name, and gives the edit that settles them. */
-    async #settler({ _id: deviceId, holds }) {
+    async #settler(seen) {
+        const [deviceId, holds] = [seen._id, rings.holdsOf(seen)];
         const checkedAt = this.clock.now();
         const filter = { _id: { $in: holds.map(({ messageId }) => messageId) } };
         const messages = holds.length
             ? await this.messages.collection.find(filter, slotsOfDevice(deviceId)).toArray()
             : [];
         const sent = new Map(messages.map(({ _id, slots }) => [_id, slots?.[0].keyId]));
-        return (ring) => ring && rings.settleHolds(ring, sent, checkedAt);
+        return (ring) => rings.settleHolds(ring, sent, checkedAt);
     }
 
-    async #dropSettledHolds(ring) {
-        await this.rings.change(ring._id, await this.#settler(ring));
+    async #dropSettledHolds(seen) {
+        const settle = await this.#settler(seen);
+        const { before, after } = await this.rings.change(
+            seen._id,
+            (ring) => ring && rings.reschedule(settle(ring)),
+        );
+        if (after?.spentKeyIds !== before?.spentKeyIds) {
+            this.notifier.syncDevices([seen._id]);
+        }
     }
 
     async #spentInSlots(deviceId) {
@@ -177,7 +191,9 @@ export class KeysService {
     }
 
     /** Holds before envelopes, which is the way that a key moves, so that none is missed between. */
-    async #spentSpares({ _id: deviceId, holds, retiredSpares }) {
+    async #spentSpares(ring) {
+        const { _id: deviceId, retiredSpares } = ring;
+        const holds = rings.holdsOf(ring);
         const unheld = retiredSpares.filter(({ id }) => !holds.some(({ keyId }) => keyId === id));
         const inUse = await Promise.all(
             unheld.map(({ id, addedAt, retiredAt }) =>

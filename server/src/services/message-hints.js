@@ -11,6 +11,8 @@ const deviceIdsOf = (slots) => slots.map(({ deviceId }) => deviceId);
 @Injectable()
 @Dependencies(Notifier)
 export class MessageHints {
+    #statuses = new Map();
+
     constructor(notifier) {
         this.notifier = notifier;
     }
@@ -51,7 +53,20 @@ export class MessageHints {
         }
     }
 
+    /** Of the changes to a message that land together, as a group's reads do, only the last is told. */
     status(message) {
+        const { _id: id, revision } = message;
+        const waiting = this.#statuses.get(id);
+        if (!waiting) {
+            process.nextTick(() => {
+                this.#tellSender(this.#statuses.get(id));
+                this.#statuses.delete(id);
+            });
+        }
+        this.#statuses.set(id, waiting?.revision > revision ? waiting : message);
+    }
+
+    #tellSender(message) {
         const { senderId } = message;
         const copies = message.slots.filter((slot) => slot.userId === senderId && isLive(slot));
         for (const slot of copies) {

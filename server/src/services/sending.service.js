@@ -2,6 +2,7 @@ import { KEY_HOLD_MS } from '@mayfly/protocol/limits';
 import { Refusal } from '@mayfly/protocol/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 
+import { inWaves } from '../database/batcher.js';
 import { Database } from '../database/database.js';
 import { Clock } from './clock.js';
 import { KeysService } from './keys.service.js';
@@ -51,6 +52,9 @@ const requireRecipient = (targets, senderId) => {
     Sweeper,
 )
 export class SendingService {
+    #takes = inWaves();
+    #sends = inWaves();
+
     constructor(database, clock, keys, content, hints, messages, limiter, rosters, sweeper) {
         this.database = database;
         this.clock = clock;
@@ -63,9 +67,25 @@ export class SendingService {
         sweeper.add('audiences', () => database.audiences.deleteDue(clock.now()));
     }
 
-    async takeKeys(caller, { conversationId, messageId, recipientIds = null }) {
+    async takeKeys(caller, request) {
+        await this.limiter.spend(KEY_TAKES, caller.userId);
+        return this.#takes(() => this.#holdKeys(caller, request));
+    }
+
+    async send(caller, request) {
+        await this.limiter.spend(SENDS, caller.userId);
+        const { before, after } = await this.#sends(() => this.#store(caller, request));
+        const message = await this.#recheck(after);
+        if (before) {
+            this.hints.repeated(message, isLive);
+        } else {
+            this.hints.sent(message);
+        }
+        return { message: messageView(message, caller.userId, slotOf(message, caller.deviceId)) };
+    }
+
+    async #holdKeys(caller, { conversationId, messageId, recipientIds = null }) {
         const senderId = caller.userId;
-        await this.limiter.spend(KEY_TAKES, senderId);
         const roster = await this.rosters.loadToSend(conversationId, caller);
         const { targets } = addresseesIn(roster, senderId, recipientIds);
         requireRecipient(targets, senderId);
@@ -90,29 +110,28 @@ export class SendingService {
         return { devices };
     }
 
-    async send(caller, request) {
-        await this.limiter.spend(SENDS, caller.userId);
+    async #store(caller, request) {
         // A resend gets its message even if it could not be sent now, so a refusal waits its turn.
         const create = await this.#prepare(caller, request).catch((error) => () => {
             throw error;
         });
-        const { before, after } = await this.database.messages.change(
-            request.id,
-            (stored, alongside) => {
-                if (stored && stored.senderId !== caller.userId) {
-                    throw new Refusal('conflict', 'That id is taken.');
-                }
-                return stored ?? create(alongside);
-            },
-        );
-        // A member or device removed while this was being stored was not there to be cleared then.
-        const message = await this.messages.reconcile(after);
-        if (before) {
-            this.hints.repeated(message, isLive);
-        } else {
-            this.hints.sent(message);
-        }
-        return { message: messageView(message, caller.userId, slotOf(message, caller.deviceId)) };
+        return this.database.messages.change(request.id, (stored, alongside) => {
+            if (stored && stored.senderId !== caller.userId) {
+                throw new Refusal('conflict', 'That id is taken.');
+            }
+            return stored ?? create(alongside);
+        });
+    }
+
+    /**
+     * A member or device that was removed while this message was being stored did not find it to
+     * clear. Each removal changes the conversation before it looks, so one of the two sees the other.
+     */
+    async #recheck(message) {
+        const conversation = await this.database.conversations.get(message.conversationId);
+        return conversation?.revision === message.conversationRevision
+            ? message
+            : this.messages.reconcile(message);
     }
 
     /** Checks the request, and resolves with the function that makes its document. */

@@ -3,6 +3,16 @@
 import { KEY_HOLD_MS, KEY_STOCK, MAX_KEYS_PER_SENDER } from '@mayfly/protocol/limits';
 import { Refusal } from '@mayfly/protocol/refusals';
 
+import {
+    holdPrefix,
+    keyAt,
+    keyCount,
+    keysFrom,
+    packHold,
+    packKeys,
+    unpackHold,
+    unpackKeys,
+} from './key-packing.js';
 import { later, SETTLE_MS } from './timing.js';
 
 // Ceilings far above real use, which keep a ring small whatever its device or its senders do.
@@ -11,16 +21,10 @@ const MAX_HOLDS = 1000;
 const MAX_SPENT_KEYS = 10_000;
 const MAX_RETIRED_SPARES = 100;
 
-// A string is several times cheaper to decode than an object, and each take reads the whole stock.
-const pack = ({ id, publicKey }) => `${id} ${publicKey}`;
-const unpack = (packed) => {
-    const [id, publicKey] = packed.split(' ');
-    return { id, publicKey };
-};
-const idsOf = (stock) => stock.map((packed) => unpack(packed).id);
+const idsOf = (stock) => unpackKeys(stock).map(({ id }) => id);
 
 export const newRing = (spareKey, now) => ({
-    stock: [],
+    stock: '',
     next: 0,
     takers: {},
     spare: { ...spareKey, addedAt: now },
@@ -30,13 +34,19 @@ export const newRing = (spareKey, now) => ({
     uploads: 0,
 });
 
-export const keysLeft = (ring) => ring.stock.length - ring.next;
+export const keysLeft = (ring) => keyCount(ring.stock) - ring.next;
 
-export const holdFor = (ring, { messageId, senderId }, now) =>
-    ring?.holds.find(
-        (hold) =>
-            hold.messageId === messageId && hold.senderId === senderId && hold.heldUntil > now,
-    );
+// A send that was checked in a hold's last instant may still be landing.
+const lapseOf = ({ heldUntil }) => later(heldUntil, SETTLE_MS);
+
+export const holdsOf = (ring) => ring.holds.map(unpackHold);
+
+export const holdFor = (ring, taker, now) => {
+    const prefix = holdPrefix(taker);
+    const packed = ring?.holds.findLast((hold) => hold.startsWith(prefix));
+    const hold = packed && unpackHold(packed);
+    return hold?.heldUntil > now ? hold : undefined;
+};
 
 const givesOneTimeKey = (ring, senderId) =>
     keysLeft(ring) > 0 &&
@@ -49,7 +59,8 @@ export const canServe = (ring, senderId) =>
 
 /** A sender whose hold is dropped meets `stale_keys` and takes again. */
 const withRoomForHold = (holds) => {
-    const oldestSpare = holds.length < MAX_HOLDS ? -1 : holds.findIndex(({ spare }) => spare);
+    const oldestSpare =
+        holds.length < MAX_HOLDS ? -1 : holds.findIndex((hold) => unpackHold(hold).spare);
     return oldestSpare < 0 ? holds : holds.toSpliced(oldestSpare, 1);
 };
 
@@ -58,7 +69,7 @@ export const take = (ring, { messageId, senderId }, now) => {
         return ring;
     }
     const spare = !givesOneTimeKey(ring, senderId);
-    const { id, publicKey } = spare ? ring.spare : unpack(ring.stock[ring.next]);
+    const { id, publicKey } = spare ? ring.spare : keyAt(ring.stock, ring.next);
     const hold = {
         messageId,
         senderId,
@@ -67,12 +78,13 @@ export const take = (ring, { messageId, senderId }, now) => {
         spare,
         heldUntil: later(now, KEY_HOLD_MS),
     };
-    const holds = [...withRoomForHold(ring.holds), hold];
+    const holds = [...withRoomForHold(ring.holds), packHold(hold)];
+    const dueAt = ring.dueAt ?? lapseOf(hold);
     if (spare) {
-        return { ...ring, holds };
+        return { ...ring, holds, dueAt };
     }
     const takers = { ...ring.takers, [senderId]: (ring.takers[senderId] ?? 0) + 1 };
-    return { ...ring, holds, takers, next: ring.next + 1 };
+    return { ...ring, holds, dueAt, takers, next: ring.next + 1 };
 };
 
 export const addSpentKeys = (ring, keyIds) =>
@@ -84,26 +96,34 @@ export const addSpentKeys = (ring, keyIds) =>
         : ring;
 
 const withoutHolds = (ring, isOver, isUsed) => {
-    const over = ring.holds.filter(isOver);
+    const over = holdsOf(ring).filter(isOver);
     if (!over.length) {
         return ring;
     }
     const wasted = over.filter((hold) => !hold.spare && !isUsed(hold)).map(({ keyId }) => keyId);
-    return addSpentKeys({ ...ring, holds: ring.holds.filter((hold) => !isOver(hold)) }, wasted);
+    return addSpentKeys(
+        { ...ring, holds: ring.holds.filter((hold) => !isOver(unpackHold(hold))) },
+        wasted,
+    );
 };
 
 /**
  * Drops the holds that are over, and counts their keys as spent unless a slot has taken them on.
  * `sent` maps the id of each stored message that the holds name to the key that it used here, and
- * was read after `checkedAt`. A lapsed hold is left a moment for a send that is still landing.
+ * was read after `checkedAt`.
  */
 export const settleHolds = (ring, sent, checkedAt) =>
     withoutHolds(
         ring,
-        ({ messageId, heldUntil }) =>
-            sent.has(messageId) || later(heldUntil, SETTLE_MS) <= checkedAt,
+        (hold) => sent.has(hold.messageId) || lapseOf(hold) <= checkedAt,
         ({ messageId, keyId }) => sent.get(messageId) === keyId,
     );
+
+/** Sets when the sweep should next settle the holds. */
+export const reschedule = (ring) => ({
+    ...ring,
+    dueAt: ring.holds.length ? lapseOf(unpackHold(ring.holds[0])) : undefined,
+});
 
 const retireSpare = ({ spare, retiredSpares }, now) =>
     spare
@@ -116,7 +136,7 @@ const forget = (ring, erasedKeyIds) => {
     const erased = new Set(erasedKeyIds);
     return {
         ...ring,
-        holds: ring.holds.filter(({ keyId }) => !erased.has(keyId)),
+        holds: ring.holds.filter((hold) => !erased.has(unpackHold(hold).keyId)),
         retiredSpares: ring.retiredSpares.filter(({ id }) => !erased.has(id)),
         spentKeyIds: ring.spentKeyIds.filter((id) => !erased.has(id)),
     };
@@ -135,13 +155,13 @@ export const upload = (ring, { oneTimeKeys, spareKey, erasedKeyIds }, pastKeyIds
     const seen = new Set([...pastKeyIds, ...currentKeyIds(ring)]);
     const isNew = ({ id }) => !seen.has(id) && seen.add(id);
     const next = { ...forget(ring, erasedKeyIds), uploads: ring.uploads + 1 };
-    const added = oneTimeKeys.filter(isNew).map(pack);
+    const added = oneTimeKeys.filter(isNew);
     if (keysLeft(ring) + added.length > MAX_STOCK) {
         throw new Refusal('too_large', `A device can stock at most ${MAX_STOCK} keys.`);
     }
     if (added.length) {
         Object.assign(next, {
-            stock: [...ring.stock.slice(ring.next), ...added],
+            stock: keysFrom(ring.stock, ring.next) + packKeys(added),
             next: 0,
             takers: {},
         });
@@ -163,9 +183,9 @@ export const empty = (ring, now) => ({
             () => true,
             () => false,
         ),
-        idsOf(ring.stock.slice(ring.next)),
+        idsOf(keysFrom(ring.stock, ring.next)),
     ),
-    stock: [],
+    stock: '',
     next: 0,
     spare: null,
     retiredSpares: retireSpare(ring, now),
