@@ -6,8 +6,8 @@ import { CODES } from '../server/src/services/rules/rate-limits.js';
 import { s3Url } from '../server/src/setting-parsers.js';
 import { testBlobStoreContract } from '../testing/blob-store-contract.js';
 import { startServer } from '../testing/server.js';
-import { tally, times } from '../testing/wire-suite.js';
-import { must, newEmail, request, signUp } from '../testing/wire.js';
+import { tally } from '../testing/wire-suite.js';
+import { must, newEmail, request, signUp, times } from '../testing/wire.js';
 import { startCluster } from './cluster.js';
 
 let cluster;

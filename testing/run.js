@@ -15,7 +15,7 @@ const SUITES = {
     },
     cluster: {
         prepare: [findMongod],
-        stages: { Cluster: () => jest(['--config=cluster/jest.config.js']) },
+        stages: { Cluster: () => jest(['--config=cluster/jest.config.js'], 1) },
     },
     package: {
         prepare: [findMongod, installBrowser, build],

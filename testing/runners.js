@@ -31,16 +31,11 @@ export const eslint = () => runTool('eslint/bin/eslint.js', () => ({ args: ['.']
 export const prettier = () =>
     runTool('prettier/bin/prettier.cjs', () => ({ args: ['--check', '.'] }));
 
-export const jest = (args = []) =>
+export const jest = (args = [], workers = Math.min(MAX_WORKERS, availableParallelism())) =>
     runTool(
         'jest/bin/jest.js',
         (reportFile) => ({
-            args: [
-                `--maxWorkers=${Math.min(MAX_WORKERS, availableParallelism())}`,
-                '--json',
-                `--outputFile=${reportFile}`,
-                ...args,
-            ],
+            args: [`--maxWorkers=${workers}`, '--json', `--outputFile=${reportFile}`, ...args],
         }),
         (report) => ({
             passed: report.numPassedTests,
