@@ -1,5 +1,6 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import { ATTACHMENT_TYPES, FORMATS } from '@mayfly/protocol/attachments';
-import { fromBase64, fromUtf8 } from '@mayfly/protocol/bytes';
+import { fromBase64 } from '@mayfly/protocol/bytes';
 import { bytes } from '@mayfly/protocol/fields';
 import { MAX_ATTACHMENT_BYTES } from '@mayfly/protocol/limits';
 import { Refusal } from '@mayfly/protocol/refusals';
@@ -45,6 +46,14 @@ const describe = (type, sealedContent) => {
         throw failure('newer_message');
     }
     return body;
+};
+
+const textOf = (utf8) => {
+    try {
+        return utf8toString(utf8);
+    } catch {
+        throw failure('tampered');
+    }
 };
 
 /** A message's file, from the server to what Reader shows. */
@@ -95,8 +104,7 @@ export const createDownloads = (life, { connection, sync, mailbox }) => {
     const contentOf = async ({ type }, { format, name }, file) => {
         const facts = { type, format, name: type === 'document' ? cleanFileName(name) : null };
         if (format === FORMATS.txt) {
-            const text = await readAll(file).then(fromUtf8).finally(file.remove);
-            return { ...facts, text };
+            return { ...facts, text: textOf(await readAll(file).finally(file.remove)) };
         }
         if ((await kindOf(file)) !== KIND_OF_FORMAT[format]) {
             throw failure('tampered');

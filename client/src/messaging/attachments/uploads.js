@@ -76,6 +76,15 @@ export const createUploads = (life, { store, connection, entries }) => {
     const markUploaded = ({ id, attachment }, uploaded) =>
         entries.save(id, { attachment: { ...attachment, uploaded } });
 
+    const uploadAndDeliver = async (entry, deliver) => {
+        const current = () => entries.find(entry.id);
+        if (entry.attachment && !current()?.attachment.uploaded) {
+            await upload(entry).catch((error) => current() && Promise.reject(error));
+            await markUploaded(entry, true);
+        }
+        return current() ? deliver() : null;
+    };
+
     return {
         /** Seals a draft into the queue, and gives what `enqueue` needs. */
         seal: async ({ source, format, name, durationSec }, contentKey, id) => {
@@ -90,24 +99,16 @@ export const createUploads = (life, { store, connection, entries }) => {
 
         /** Runs `deliver` once the server has the entry's file, if it has one. */
         before: async (entry, deliver) => {
-            if (entry.attachment?.uploaded) {
-                try {
-                    return await deliver();
-                } catch (error) {
-                    // The server sweeps a file whose message is a day late.
-                    if (error.code !== 'attachment_missing') {
-                        throw error;
-                    }
-                    await markUploaded(entry, false);
+            try {
+                return await uploadAndDeliver(entry, deliver);
+            } catch (error) {
+                // The server sweeps a file whose message is a day late.
+                if (error.code !== 'attachment_missing') {
+                    throw error;
                 }
+                await markUploaded(entry, false);
+                return uploadAndDeliver(entry, deliver);
             }
-            if (entry.attachment) {
-                await upload(entry).catch(
-                    (error) => entries.find(entry.id) && Promise.reject(error),
-                );
-                await markUploaded(entry, true);
-            }
-            return entries.find(entry.id) ? deliver() : null;
         },
 
         /** Gives back the quota of a discarded entry now. The server's sweep does it otherwise. */
