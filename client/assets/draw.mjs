@@ -1,8 +1,10 @@
-// Renders the app's icons from mark.json: `node client/assets/draw.mjs <path to Chromium>`.
+// Renders the app's icons from mark.json: `node client/assets/draw.mjs`.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
+
+import { chromiumLaunchOptions } from '../../launcher/browser.js';
 
 const BLUE = '#2848C0';
 const WHITE = '#FFFFFF';
@@ -28,7 +30,7 @@ const toSvg = ({ share, ink, ground = 'none', radius = 0 }) => `
         </g>
     </svg>`;
 
-const browser = await chromium.launch({ executablePath: process.argv[2] });
+const browser = await chromium.launch(chromiumLaunchOptions());
 for (const picture of PICTURES) {
     const page = await browser.newPage({ viewport: { width: picture.side, height: picture.side } });
     await page.setContent(toSvg(picture));
