@@ -58,7 +58,7 @@ export const startServer = async ({ env = {}, execArgv = [] } = {}) => {
     const mongodbUrl =
         env.MONGODB_URL ?? withDatabase(process.env.TEST_MONGODB_URL, `test-${randomUUID()}`);
     const dataDir = env.DATA_DIR ?? (await mkdtemp(path.join(tmpdir(), 'mayfly-test-')));
-    const mongo = new MongoClient(mongodbUrl);
+    const mongo = new MongoClient(mongodbUrl, { appName: 'test' });
     let port = env.PORT ?? 0;
     let clockOffsetMs = 0;
     let output = '';
