@@ -146,7 +146,7 @@ describe('the shielded Reader', () => {
         phone.line.setOffline(true);
 
         await openFirstMessage();
-        await screen.findByText('You need a connection to open this');
+        await screen.findByText('This needs a connection');
         expect(markersInTree()).toEqual([]);
 
         phone.line.setOffline(false);

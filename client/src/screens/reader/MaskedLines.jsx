@@ -1,6 +1,11 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+    Easing,
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -15,18 +20,22 @@ const { colors } = READER_THEME;
 /** The room on each side of the text, in points. */
 export const MARGIN = 22;
 const LENS_INSET = 10;
-const GLIDE = { duration: 90 };
+const GLIDE = { duration: 120, easing: Easing.out(Easing.cubic) };
 const MIN_THUMB_HEIGHT = 44;
 
-const HINT = 'Slide a finger down the lines, point at one, or use the arrows.';
+const HINT = 'Touch or point at a line to read it.';
+const LONG_TEXT_HINT = `${HINT}\nSlide to the bottom edge to scroll.`;
 
-/** Moves a view to `y` on the UI thread, from `from` when it first appears. */
-const useGlide = (y, from = y) => {
-    const position = useSharedValue(from);
+/**
+ * Shifts a view down by `y` on the UI thread. A glide that restarted at every frame would never
+ * move, so whatever follows a finger or a wheel does not glide.
+ */
+const useShift = (y, { glides, from = y }) => {
+    const shift = useSharedValue(from);
     useEffect(() => {
-        position.set(withTiming(y, GLIDE));
-    }, [position, y]);
-    return useAnimatedStyle(() => ({ transform: [{ translateY: position.get() }] }));
+        shift.set(glides ? withTiming(y, GLIDE) : y);
+    }, [shift, y, glides]);
+    return useAnimatedStyle(() => ({ transform: [{ translateY: shift.get() }] }));
 };
 
 const Bar = memo(({ row, rowHeight, color, isBookmark }) => (
@@ -46,11 +55,11 @@ const Bar = memo(({ row, rowHeight, color, isBookmark }) => (
 
 // The line shows at once where it lies, then rises clear of a finger.
 const Lens = ({ row, rowHeight, lift, textStyle }) => {
-    const glide = useGlide(row.top - lift, row.top);
+    const rise = useShift(-lift, { glides: true, from: 0 });
     // Android ignores `writingDirection`, and takes the direction from the first strong character.
     const mark = row.rtl ? '\u200f' : '\u200e';
     return (
-        <Animated.View style={[styles.lens, { height: rowHeight }, glide]}>
+        <Animated.View style={[styles.lens, { top: row.top, height: rowHeight }, rise]}>
             <Text
                 {...ONE_LINE}
                 testID="shown-line"
@@ -64,17 +73,16 @@ const Lens = ({ row, rowHeight, lift, textStyle }) => {
 };
 
 // Only rows within a screen of the viewport are drawn, and that set changes once a screen.
-const selectRows = ({ offset, viewport, ...state }) => ({
+const selectRows = ({ offset, maxOffset, viewport, ...state }) => ({
     ...state,
+    isLong: maxOffset > 0,
     screenHeight: viewport.height,
     screen: Math.floor(offset / Math.max(1, viewport.height)),
 });
 
 const Rows = memo(({ cursor, textStyle }) => {
-    const { rows, rowHeight, lift, shown, by, place, seen, screen, screenHeight } = useStore(
-        cursor.store,
-        useShallow(selectRows),
-    );
+    const { rows, rowHeight, lift, shown, by, place, seen, isLong, screen, screenHeight } =
+        useStore(cursor.store, useShallow(selectRows));
     useAnnouncement(by === 'step' && rows[shown].text);
 
     const isNear = ({ top }) => Math.abs(top / screenHeight - screen - 0.5) < 2;
@@ -88,7 +96,7 @@ const Rows = memo(({ cursor, textStyle }) => {
         <>
             <View style={[styles.hint, { height: lift }]}>
                 <Note centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
-                    {HINT}
+                    {isLong ? LONG_TEXT_HINT : HINT}
                 </Note>
             </View>
             <View>
@@ -121,14 +129,14 @@ const Rows = memo(({ cursor, textStyle }) => {
 
 const Thumb = ({ offset, maxOffset, screenHeight }) => {
     const height = Math.max(MIN_THUMB_HEIGHT, screenHeight ** 2 / (screenHeight + maxOffset));
-    const glide = useGlide((offset / maxOffset) * (screenHeight - height));
-    return <Animated.View style={[styles.thumb, { height }, glide]} />;
+    const top = (offset / maxOffset) * (screenHeight - height);
+    return <View style={[styles.thumb, { top, height }]} />;
 };
 
 /** Draws a line cursor: a bar for each row, and the one row that shows. */
 export const MaskedLines = ({ cursor, textStyle }) => {
-    const { offset, maxOffset, viewport } = useStore(cursor.store);
-    const scroll = useGlide(-offset);
+    const { offset, maxOffset, viewport, by } = useStore(cursor.store);
+    const scroll = useShift(-offset, { glides: by === 'step' });
     return (
         <>
             <Animated.View style={scroll}>

@@ -20,7 +20,7 @@ export const Preparing = ({ progress }) => (
 const FAILURES = {
     offline: {
         icon: 'cloud-off-outline',
-        title: 'You need a connection to open this',
+        title: 'This needs a connection',
         text: 'The server has to record the read before anything shows. The message is not lost.',
     },
     untrusted_key: { icon: 'shield-alert-outline', title: 'From a new device', next: 'check' },
