@@ -28,6 +28,9 @@ const press = async (name) => {
 };
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
+// A failing `toBeNull` would spend seconds printing the view.
+const untilGone = (query) => waitFor(() => expect(Boolean(query())).toBe(false));
+
 const sealedFor = (person) => Object.values(person.state().messages).flatMap(Object.values);
 const readNext = async (person) => {
     await person.until(() => sealedFor(person).length > 0);
@@ -99,7 +102,7 @@ describe('dictation', () => {
 
         system.dictate('Known', WORDS);
         await press('Send to Known');
-        await waitFor(() => expect(screen.queryByDisplayValue(WORDS)).toBeNull());
+        await untilGone(() => screen.queryByDisplayValue(WORDS));
         expect(phone.state().outbox).toMatchObject([{ state: 'queued' }]);
         expect(await storedOnPhone()).not.toContain('marker');
 
@@ -181,7 +184,7 @@ describe('sealed links', () => {
         expect([`${server.url}/`, 'https://example.org/', 'tel:1'].filter(allows)).toEqual([]);
 
         appState.change('background');
-        await waitFor(() => expect(screen.queryByTestId('link-view')).toBeNull());
+        await untilGone(() => screen.queryByTestId('link-view'));
         expect(await readLink(url)).toBe(WORDS);
     });
 
