@@ -62,7 +62,7 @@ export const connect = (server, token, options) =>
             reconnection: false,
             ...options,
         });
-        socket.once('connect', () => resolve(socket));
+        socket.once('connect', () => resolve(socket.off('connect_error')));
         socket.once('connect_error', (error) => {
             socket.close();
             reject(error.data ? Refusal.fromReply(error.data) : error);
