@@ -36,7 +36,7 @@
                 outline: none;
             }
             /* The composer grows with its text, as a phone's multi-line input does. */
-            textarea[data-gramm] {
+            textarea[data-grows] {
                 field-sizing: content;
             }
         </style>

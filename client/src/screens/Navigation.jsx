@@ -20,12 +20,14 @@ const Stack = createNativeStackNavigator();
 // nothing of whom the user writes to, and no address can open a message.
 const LINKING = { prefixes: [], getPathFromState: () => '/', getStateFromPath: () => undefined };
 
+// Leaving one of these would destroy what is being read.
+const READERS = ['Reader', 'LinkReader'];
+
 const NotificationTaps = ({ navigation }) => {
     useEffect(
         () =>
             push.onMessage(({ kind, id }) => {
-                // Leaving Reader would destroy what is being read.
-                if (navigation.getCurrentRoute()?.name === 'Reader') {
+                if (READERS.includes(navigation.getCurrentRoute()?.name)) {
                     return;
                 }
                 if (kind === 'ticket') {

@@ -6,8 +6,7 @@ import { DeviceLimit } from './DeviceLimit.jsx';
 import { Devices } from './Devices.jsx';
 import { GroupInfo } from './GroupInfo.jsx';
 import { Home } from './Home.jsx';
-import { LINK_ROUTES, OPEN_LINK_ROUTES } from './links/slots.jsx';
-import { MEDIA_ROUTES } from './media/slots.jsx';
+import { OPEN_LINK_ROUTES } from './links/slots.jsx';
 import { NewConversation } from './NewConversation.jsx';
 import { NewGroup } from './NewGroup.jsx';
 import { PREMIUM_ROUTES } from './premium/slots.jsx';
@@ -40,9 +39,7 @@ const ROUTES_BY_PHASE = {
         ...routesOf({ Home, NewConversation, NewGroup, Conversation, GroupInfo, AddMember }),
         ...routesOf({ ContactDetail, Devices, Blocked, Protection }),
         READER,
-        ...MEDIA_ROUTES,
         ...PREMIUM_ROUTES,
-        ...LINK_ROUTES,
     ],
 };
 

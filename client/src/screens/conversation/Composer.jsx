@@ -12,19 +12,9 @@ import { useDraft } from '../parts/drafts.jsx';
 import { explain } from '../parts/explain.js';
 import { Counter } from '../parts/Field.jsx';
 import { useMessenger } from '../parts/messenger.jsx';
+import { PRIVATE_TYPING } from '../parts/privateTyping.js';
 import { Status } from '../parts/Status.jsx';
 import { TARGET } from '../parts/themes.js';
-
-// What is typed here must not reach a keyboard's dictionary, a spell checker or a form filler.
-const PRIVATE_TYPING = {
-    autoCorrect: false,
-    spellCheck: false,
-    autoComplete: 'off',
-    textContentType: 'none',
-    importantForAutofill: 'no',
-    // Grammarly's extension, which sends text to its maker, keeps out of fields marked so.
-    dataSet: { gramm: 'false' },
-};
 
 const PROTECTIONS = {
     shielded: { icon: 'shield-check', text: 'Screenshots are blocked', tone: 'green' },
@@ -85,6 +75,7 @@ export const Composer = ({ conversation: { id, protection }, onSent }) => {
                     multiline
                     autoFocus={hasRealKeyboard()}
                     {...PRIVATE_TYPING}
+                    dataSet={{ ...PRIVATE_TYPING.dataSet, grows: true }}
                     aria-label="Message"
                     placeholder="Sealed message"
                     placeholderTextColor={colors.onSurfaceVariant}
