@@ -2,9 +2,7 @@ import { MAX_TEXT_CHARS } from '@mayfly/protocol/limits';
 import { StyleSheet } from 'react-native';
 
 import { Field } from '../parts/Field.jsx';
-
-/** Spell checkers and form memory would keep or send the text. */
-export const UNREMEMBERED = { autoComplete: 'off', autoCorrect: false, spellCheck: false };
+import { PRIVATE_TYPING } from '../parts/privateTyping.js';
 
 export const MessageField = (props) => (
     <Field
@@ -12,7 +10,7 @@ export const MessageField = (props) => (
         label="Message"
         maxChars={MAX_TEXT_CHARS}
         contentStyle={styles.text}
-        {...UNREMEMBERED}
+        {...PRIVATE_TYPING}
         {...props}
     />
 );

@@ -5,7 +5,7 @@ import { explain } from '../parts/explain.js';
 import { Field } from '../parts/Field.jsx';
 import { useMessenger } from '../parts/messenger.jsx';
 import { Page } from '../parts/Page.jsx';
-import { UNREMEMBERED } from './MessageField.jsx';
+import { PRIVATE_TYPING } from '../parts/privateTyping.js';
 
 /** Asks for a link to open. `params` are a link that came from outside, and what is wrong with it. */
 export const PasteLink = ({ navigation, route }) => {
@@ -30,7 +30,7 @@ export const PasteLink = ({ navigation, route }) => {
                 error={problem}
                 onChangeText={(text) => setField({ pasted: text })}
                 onSubmitEditing={proceed}
-                {...UNREMEMBERED}
+                {...PRIVATE_TYPING}
             />
             <Button onPress={proceed}>Continue</Button>
         </Page>

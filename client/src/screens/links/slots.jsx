@@ -9,9 +9,6 @@ import { PasteLink } from './PasteLink.jsx';
 
 export { IncomingUrls } from './IncomingUrls.jsx';
 
-/** Screens that need an account: `{name, component, options}`. */
-export const LINK_ROUTES = [];
-
 /** Screens that anyone can reach, signed in or not. */
 export const OPEN_LINK_ROUTES = [
     { name: 'ComposeLink', component: ComposeLink },
