@@ -7,7 +7,7 @@ import { Note } from './Note.jsx';
 import { COLUMN_WIDTH, TARGET } from './themes.js';
 
 /** The grey bar with a centred title. `titleAction` is `{label, onPress}`. */
-export const Header = ({ title, subtitle, titleAction, onBack, right }) => {
+export const Header = ({ title, subtitle, titleAction, onBack, right, wide }) => {
     const { colors } = useTheme();
     const { top, left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
     const titles = (
@@ -30,7 +30,7 @@ export const Header = ({ title, subtitle, titleAction, onBack, right }) => {
                 { backgroundColor: colors.header, borderColor: colors.outlineVariant },
             ]}
         >
-            <View style={styles.bar}>
+            <View style={[styles.bar, !wide && styles.narrow]}>
                 <View style={styles.side}>
                     {onBack && (
                         <IconButton
@@ -64,12 +64,12 @@ const styles = StyleSheet.create({
     header: { alignItems: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
     bar: {
         width: '100%',
-        maxWidth: COLUMN_WIDTH,
         minHeight: 56,
         flexDirection: 'row',
         alignItems: 'center',
         paddingHorizontal: 4,
     },
+    narrow: { maxWidth: COLUMN_WIDTH },
     // Both sides grow alike from nothing, which keeps the title in the middle.
     side: { flexGrow: 1, flexBasis: 0, minWidth: TARGET, flexDirection: 'row' },
     end: { justifyContent: 'flex-end' },

@@ -18,8 +18,9 @@ import { COLUMN_WIDTH, GUTTER } from './themes.js';
  * The frame of a screen: header, offline banner, and a column clear of safe areas and keyboard.
  * `layout` is `form` (scrolls, padded), `rows` (scrolls, edge to edge) or `fill` (brings its own
  * list). `footer` stays in view. A `tab` has no way back, and the tab bar clears the home bar.
+ * A `wide` page takes the whole window.
  */
-export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
+export const Page = ({ layout = 'form', tab, wide, footer, children, ...header }) => {
     const { colors } = useTheme();
     const insets = useSafeAreaInsets();
     const navigation = useNavigation();
@@ -30,7 +31,8 @@ export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
         paddingBottom: tab ? 0 : insets.bottom,
     };
     const { width } = useWindowDimensions();
-    const edges = width > COLUMN_WIDTH && [styles.edges, { borderColor: colors.outlineVariant }];
+    const edges = !wide &&
+        width > COLUMN_WIDTH && [styles.edges, { borderColor: colors.outlineVariant }];
     return (
         <KeyboardAvoidingView
             behavior="padding"
@@ -41,9 +43,10 @@ export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
             <Header
                 onBack={!tab && navigation.canGoBack() ? navigation.goBack : null}
                 right={connects && <ConnectionIcon />}
+                wide={wide}
                 {...header}
             />
-            <View style={[styles.column, clearance, edges]}>
+            <View style={[styles.column, !wide && styles.narrow, clearance, edges]}>
                 {connects && <OfflineBanner />}
                 {layout === 'fill' ? (
                     <View style={styles.fill}>{children}</View>
@@ -63,7 +66,8 @@ export const Page = ({ layout = 'form', tab, footer, children, ...header }) => {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    column: { flex: 1, width: '100%', alignSelf: 'center' },
+    narrow: { maxWidth: COLUMN_WIDTH },
     edges: {
         borderLeftWidth: StyleSheet.hairlineWidth,
         borderRightWidth: StyleSheet.hairlineWidth,
