@@ -40,21 +40,27 @@ export const createMemoryStore = (values = {}) => {
     return store;
 };
 
+// Nothing here shows a file, and the phone presets' URL makes no address for a Blob.
+const NO_ADDRESSES = { createObjectURL: () => null, revokeObjectURL: () => {} };
+
 /** The web's own files and transfers, with a map for its database. Node cannot draw a picture. */
 const createAttachmentPorts = () => {
     const saved = new Map();
-    const files = createBlobFiles({
-        get: async (id) => saved.get(id),
-        put: async (id, blob) => saved.set(id, blob),
-        delete: async (id) => saved.delete(id),
-        keys: async () => [...saved.keys()],
-        clear: async () => saved.clear(),
-    });
+    const files = createBlobFiles(
+        {
+            get: async (id) => saved.get(id),
+            put: async (id, blob) => saved.set(id, blob),
+            delete: async (id) => saved.delete(id),
+            keys: async () => [...saved.keys()],
+            clear: async () => saved.clear(),
+        },
+        NO_ADDRESSES,
+    );
     const media = {
         redraw: async ({ blob }) => files.scratch.adopt(blob),
         loadViewer: async () => {},
     };
-    return { files, transfers: createTransfers(files), media };
+    return { files, transfers: createTransfers(files, 'arraybuffer'), media };
 };
 
 /** What a phone would provide, for running the real client rules in Node. */

@@ -31,7 +31,8 @@ export const useRecorder = () => {
         await requirePermission(requestRecordingPermissionsAsync, 'the microphone');
         try {
             await allowRecording(true);
-            await recorder.prepareToRecordAsync();
+            // Given options, iOS makes a new file. Its first one may have been swept.
+            await recorder.prepareToRecordAsync(VOICE);
             recorder.record({ forDuration: MAX_VOICE_SECONDS });
         } catch (error) {
             files.scratch.sweepLeftovers();

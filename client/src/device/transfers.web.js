@@ -6,7 +6,8 @@ const progressTo =
     ({ loaded, total }) =>
         onProgress(loaded, total);
 
-export const createTransfers = (files) => ({
+/** Downloads arrive as a Blob, which a browser need not hold in the page's memory. */
+export const createTransfers = (files, responseType = 'blob') => ({
     upload: async ({ url, headers, file, signal, onProgress }) => {
         const { data } = await axios.post(url, file.blob, {
             headers,
@@ -22,12 +23,12 @@ export const createTransfers = (files) => ({
             headers,
             signal,
             validateStatus: null,
-            adapter: ['xhr', 'fetch'],
-            responseType: 'blob',
+            responseType,
             onDownloadProgress: progressTo(onProgress),
         });
+        const blob = new Blob([response.data]);
         return response.status === 200 && response.headers['content-type'] === OCTET_STREAM
-            ? { ok: true, file: files.scratch.adopt(response.data) }
-            : JSON.parse(await response.data.text());
+            ? { ok: true, file: files.scratch.adopt(blob) }
+            : JSON.parse(await blob.text());
     },
 });

@@ -49,7 +49,10 @@ export const createOutboxEntries = (life) => {
         /** Drops an entry that could not be saved. */
         abandon: (id) => {
             forget([id]);
-            removeFiles([id]);
+            // A stop may have come after the record was written. The next start knows.
+            if (!life.hasEnded()) {
+                removeFiles([id]);
+            }
         },
 
         load: async () => {

@@ -46,17 +46,17 @@ const createWriter = (type, keep) => {
  * The `files` port on Blobs. Scratch files live in memory, behind addresses that are revoked.
  * Queued ciphertext goes to `saved`: `{get, put, delete, keys, clear}`.
  */
-export const createBlobFiles = (saved) => {
+export const createBlobFiles = (saved, addresses = URL) => {
     const live = new Set();
 
     const adopt = (blob) => {
         const file = {
             blob,
             size: blob.size,
-            uri: URL.createObjectURL(blob),
+            uri: addresses.createObjectURL(blob),
             read: readerOf(blob),
             remove: () => {
-                URL.revokeObjectURL(file.uri);
+                addresses.revokeObjectURL(file.uri);
                 live.delete(file);
                 file.blob = null;
                 file.read = () => Promise.reject(new Error('The file has been removed.'));

@@ -60,6 +60,14 @@ export class AttachmentQuota {
         });
     }
 
+    /** What is left after an upload. The user's other devices hear of it too. */
+    announce(user) {
+        if (!this.accounts.isPremium(user)) {
+            this.notifier.syncUsers([user._id]);
+        }
+        return this.left(user);
+    }
+
     async refund(userId, chargeId) {
         const { before, after } = await this.quotas.change(userId, (quota) =>
             quota?.uses.some((use) => use.chargeId === chargeId)

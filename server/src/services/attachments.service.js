@@ -68,7 +68,7 @@ export class AttachmentsService {
         if (row.state === 'uploading') {
             await this.#receive(user, row, bytes);
         }
-        return { id: facts.id, attachmentsLeft: await this.quota.left(user) };
+        return { id: facts.id, attachmentsLeft: await this.quota.announce(user) };
     }
 
     /** `{stream, size}`, for a device whose envelope is still there. */

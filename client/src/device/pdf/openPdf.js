@@ -40,7 +40,6 @@ export const openPdf = ({ size, read }) => {
                 .then((bytes) => range.onDataRange(begin, bytes.slice()))
                 .catch(reject);
     });
-    unreadable.catch(() => {});
     const loading = getDocument({
         range,
         rangeChunkSize: RANGE_BYTES,
@@ -51,6 +50,8 @@ export const openPdf = ({ size, read }) => {
         verbosity: 0,
         BinaryDataFactory: assetFactory(fetchData),
     });
+    // Either can fail before a page is asked for. `render` reports it then.
+    Promise.allSettled([unreadable, loading.promise]);
 
     const render = async (number) => {
         const pdf = await loading.promise;

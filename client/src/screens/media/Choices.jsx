@@ -57,7 +57,7 @@ export const Choices = ({ checking, error, onChoose }) => {
             <Note small style={styles.note}>
                 {`Up to ${MAX_ATTACHMENT_BYTES / MEGABYTE} MB. Photos and videos go without their location.`}
                 {left !== null &&
-                    `\n${left} of ${FREE_ATTACHMENTS} free attachments left this week.`}
+                    `\n${left} of ${FREE_ATTACHMENTS} free attachments left. Each comes back after a week.`}
             </Note>
         </>
     );

@@ -42,6 +42,7 @@ export const PlayerControls = ({ player }) => {
                 <View style={styles.track}>
                     <ProgressBar
                         aria-label="Played"
+                        style={{ backgroundColor: colors.outlineVariant }}
                         animatedValue={duration && position / duration}
                     />
                 </View>
