@@ -102,6 +102,7 @@ describe('npm start', () => {
         [['launch'], {}, 'There is no command called launch'],
         [['serve'], {}, 'SMTP_URL is not set'],
         [[], { PORT: 'eighty' }, 'PORT must be a number'],
+        [[], { DATA_DIR: join(ROOT, 'package.json', 'data') }, 'DATA_DIR cannot be written to'],
         [['grant', 'a@example.com', 'gold'], {}, 'The plan must be premium or free'],
         [['grant', 'a@example.com', 'premium', '--days', '1.5'], {}, 'a whole number'],
         [['restored'], {}, 'There is no database in'],

@@ -1,9 +1,21 @@
-import { linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+    linkSync,
+    mkdirSync,
+    readFileSync,
+    rmSync,
+    statSync,
+    utimes,
+    writeFileSync,
+} from 'node:fs';
 import { randomUUID } from 'node:crypto';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const RETRY_MS = 200;
+// After a reboot, or in a container, a dead owner's process id may be another's. So an owner also
+// touches its lock, and one that has not been touched for long is abandoned.
+const TOUCH_EVERY_MS = 5000;
+const UNTOUCHED_LIMIT_MS = 60_000;
 
 export function isRunning(pid) {
     try {
@@ -15,7 +27,8 @@ export function isRunning(pid) {
 
 function isAbandoned(path) {
     try {
-        return !isRunning(Number(readFileSync(path, 'utf8')));
+        const isUntouched = Date.now() - statSync(path).mtimeMs > UNTOUCHED_LIMIT_MS;
+        return isUntouched || !isRunning(Number(readFileSync(path, 'utf8')));
     } catch (error) {
         if (error.code === 'ENOENT') return false;
         throw error;
@@ -51,9 +64,14 @@ export async function withLock(path, work) {
             await sleep(RETRY_MS);
         }
     }
+    const touching = setInterval(
+        () => utimes(path, new Date(), new Date(), () => {}),
+        TOUCH_EVERY_MS,
+    );
     try {
         return await work();
     } finally {
+        clearInterval(touching);
         rmSync(path, { force: true });
     }
 }

@@ -60,3 +60,10 @@ test("a killed build's lock holds nobody up", async () => {
     write('.locks/out', String(spawnSync(process.execPath, ['--version']).pid));
     expect(await wasMade()).toBe(true);
 });
+
+test("nor does one whose owner's process id has been given to another", async () => {
+    mkdirSync(join(root, '.locks'));
+    write('.locks/out', String(process.pid));
+    utimesSync(join(root, '.locks/out'), 1, 1);
+    expect(await wasMade()).toBe(true);
+});

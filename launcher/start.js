@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { build } from './build.js';
 import { Failure } from './failure.js';
@@ -29,6 +30,15 @@ async function checkPort(settings) {
     await once(probe.close(), 'close');
 }
 
+function checkDataDir({ dataDir }) {
+    try {
+        mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+        accessSync(dataDir, constants.W_OK);
+    } catch (error) {
+        throw new Failure(`DATA_DIR cannot be written to: ${error.message}`);
+    }
+}
+
 function stopRequested() {
     return new Promise((resolve) => {
         // The handlers stay, since npm repeats a Ctrl-C that the terminal has already delivered.
@@ -43,6 +53,7 @@ function stopRequested() {
 
 async function run(settings, { memory, describe }) {
     await checkPort(settings);
+    if (!memory && !(settings.mongodbUrl && settings.s3)) checkDataDir(settings);
     await build();
     const mongod = settings.mongodbUrl
         ? null
@@ -75,7 +86,10 @@ async function run(settings, { memory, describe }) {
     process.exit();
 }
 
-export async function tryOut({ lan, memory }) {
+// npm keeps the flag in `npm start --lan` for itself, and passes it on only in the environment.
+const keptByNpm = (flag) => process.env[`npm_config_${flag}`] === 'true';
+
+export async function tryOut({ lan = keptByNpm('lan'), memory = keptByNpm('memory') }) {
     const settings = await loadSettings(lan ? 'lan' : 'trial');
     const throwaway = memory && { mongodbUrl: null, redisUrl: null, blobsInMemory: true };
     await run({ ...settings, ...throwaway }, { memory, describe: describeTrial });

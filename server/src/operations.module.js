@@ -4,7 +4,7 @@ import { MongooseModule } from '@nestjs/mongoose';
 import { HealthController } from './controllers/health.controller.js';
 import { installation } from './database/schemas/installation.js';
 import { BlobStore } from './services/blobs/blob-store.js';
-import { blobStoreProvider } from './services/blobs/provider.js';
+import { blobStoreProviders } from './services/blobs/provider.js';
 import { HealthService } from './services/health.service.js';
 import { InstallationService } from './services/installation.service.js';
 import { MailerService } from './services/mailer.service.js';
@@ -17,7 +17,7 @@ import { TrafficService } from './services/traffic.service.js';
     imports: [MongooseModule.forFeature([installation])],
     controllers: [HealthController],
     providers: [
-        blobStoreProvider,
+        ...blobStoreProviders,
         HealthService,
         InstallationService,
         MailerService,

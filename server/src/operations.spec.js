@@ -107,6 +107,12 @@ describe('the mail server', () => {
         );
     });
 
+    test('offering no TLS, where that is required, stops the start', async () => {
+        await expect(start({ ...serve, SMTP_URL: `${mail.url}?requireTLS=true` })).rejects.toThrow(
+            'offers no TLS',
+        );
+    });
+
     test('being down stops only signing in', async () => {
         const stopped = await startMailServer();
         await stopped.stop();
