@@ -1,4 +1,6 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { MAX_SEALED_BYTES, OCTET_STREAM } from '@mayfly/protocol/attachments';
 import { CALLS, HINTS } from '@mayfly/protocol/events';
 import { BlobStore } from '../server/src/services/blobs/blob-store.js';
 import { S3Blobs } from '../server/src/services/blobs/s3-blobs.js';
@@ -56,6 +58,29 @@ describe('across two processes', () => {
             return tally(await Promise.all([recipient.read(id), twin.read(id)]));
         });
         expect(outcomes).toEqual(Array(40).fill({ ok: 1, gone: 1 }));
+    });
+
+    test('the largest attachment goes in by one, comes out by the other, and leaves the bucket', async () => {
+        const { sender, recipient, chat } = await pairAcrossProcesses();
+        const [attachmentId, bytes] = [randomUUID(), randomBytes(MAX_SEALED_BYTES)];
+        const query = new URLSearchParams({
+            id: attachmentId,
+            mime: OCTET_STREAM,
+            size: bytes.length,
+        });
+        const call = ({ server, token }, path, options) =>
+            fetch(`${server.url}/attachments${path}`, {
+                headers: { Authorization: `Bearer ${token}`, 'Content-Type': OCTET_STREAM },
+                ...options,
+            });
+        await must((await call(sender, `?${query}`, { method: 'POST', body: bytes })).json());
+        const { id } = await sender.send(chat, { type: 'document', attachmentId });
+
+        const received = await (await call(recipient, `/${attachmentId}`)).arrayBuffer();
+        expect(bytes.equals(Buffer.from(received))).toBe(true);
+        expect(await cluster.seaweed.keys()).toContain(`attachments/${attachmentId}`);
+        await recipient.readAndDestroy(id);
+        expect(await cluster.seaweed.keys()).not.toContain(`attachments/${attachmentId}`);
     });
 
     test('a rate limit is one limit', async () => {

@@ -63,6 +63,10 @@ export async function startSeaweed(folder) {
         command: await findOrInstall('weed', 'seaweedfs'),
         args: ['server', ...Object.entries(options).map(([name, value]) => `-${name}=${value}`)],
         env: { AWS_EC2_METADATA_DISABLED: 'true' },
+        // It has no option for where these sockets go.
+        scratchPaths: PARTS.map(
+            (part) => `/tmp/seaweedfs-${part}-grpc-${options[`${part}.port.grpc`]}.sock`,
+        ),
         readyText: 'S3 API Server',
     });
     // Its own shutdown takes a quarter of a minute, and nothing here is worth keeping.

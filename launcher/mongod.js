@@ -41,7 +41,7 @@ export async function startMongod({ dataDir, args = [], access = defaultAccess }
             args: ['--dbpath', dir, ...QUIET_ARGS, ...accessArgs, ...args],
             readyText: READY_LINE,
             explain: (output) => explain(dir, output),
-            scratchDirs: dataDir ? [] : [dir],
+            scratchPaths: dataDir ? [] : [dir],
         });
         await prepare?.().catch(async (error) => {
             await mongod.stop();

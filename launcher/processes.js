@@ -33,9 +33,9 @@ export async function run(command, args, options = {}) {
 
 /**
  * Starts a server program that ends when this process does, and waits until it prints `readyText`.
- * `explain(output)` words a failure to start. `scratchDirs` are deleted when the program ends.
+ * `explain(output)` words a failure to start. `scratchPaths` are deleted when the program ends.
  */
-export async function startDaemon({ command, args, env, readyText, explain, scratchDirs = [] }) {
+export async function startDaemon({ command, args, env, readyText, explain, scratchPaths = [] }) {
     const tether = fork(join(ROOT, 'launcher', 'tether.js'), {
         // In a process group of its own, so that Ctrl-C leaves the order of stopping to the parent.
         detached: true,
@@ -53,7 +53,7 @@ export async function startDaemon({ command, args, env, readyText, explain, scra
         return exited;
     };
 
-    tether.send({ command, args, scratchDirs });
+    tether.send({ command, args, scratchPaths });
     const started = await Promise.race([once(tether, 'message'), exited]);
     const deadline = Date.now() + READY_TIMEOUT_MS;
     while (running && Date.now() < deadline) {
@@ -64,12 +64,17 @@ export async function startDaemon({ command, args, env, readyText, explain, scra
     throw new Failure(explain?.(output()) ?? `${command} did not start:\n${output()}`);
 }
 
+// The system may offer a port again before the program that was given it has taken it.
+const portsGiven = new Set();
+
 /** A loopback port that was free a moment ago, for programs that cannot pick their own. */
 export async function freePort() {
     const probe = createServer().listen(0, '127.0.0.1');
     await once(probe, 'listening');
     const { port } = probe.address();
     await once(probe.close(), 'close');
+    if (portsGiven.has(port)) return freePort();
+    portsGiven.add(port);
     return port;
 }
 

@@ -6,10 +6,10 @@ import { rmSync } from 'node:fs';
 // How long the program has to stop by itself.
 const STOP_GRACE_MS = 20_000;
 
-process.once('message', ({ command, args, scratchDirs }) => {
+process.once('message', ({ command, args, scratchPaths }) => {
     const program = spawn(command, args, { stdio: ['ignore', 'inherit', 'inherit'] });
     const finish = (code) => {
-        for (const dir of scratchDirs) rmSync(dir, { recursive: true, force: true });
+        for (const path of scratchPaths) rmSync(path, { recursive: true, force: true });
         process.exit(code);
     };
     const stop = () => {
