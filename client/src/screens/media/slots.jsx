@@ -9,9 +9,6 @@ import { useAction } from '../parts/useAction.js';
 import { AttachSheet } from './AttachSheet.jsx';
 import { useAttaching } from './useAttaching.js';
 
-/** Screens that a signed-in user can reach: `{name, component, options}`. */
-export const MEDIA_ROUTES = [];
-
 const countRefused = ({ outbox }, id) =>
     outbox.filter(
         ({ conversationId, failure }) =>
