@@ -10,9 +10,12 @@ import { setUpSockets } from './middleware/sockets.js';
 // Room for the largest JSON request, a sealed link. Attachments are streamed, not parsed.
 const MAX_JSON_BYTES = 512 * 1024;
 
-const createApp = (settings, create, options) => {
+const createApp = async (settings, create, options) => {
+    // A failure here is thrown to the caller; Nest would also log the driver's whole topology.
+    logger.setLogLevels([]);
+    const app = await create(AppModule.with(settings), { logger, abortOnError: false, ...options });
     logger.setLogLevels([settings.logLevel]);
-    return create(AppModule.with(settings), { logger, abortOnError: false, ...options });
+    return app;
 };
 
 /** Starts listening. `app.get(SomeService)` reaches any service. */
