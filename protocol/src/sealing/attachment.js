@@ -8,6 +8,7 @@ import {
     sealedSize,
     VERSION_BYTES,
 } from '../attachments.js';
+import { concatBytes } from '../bytes.js';
 import { NONCE_BYTES } from '../limits.js';
 import { afterVersion, SealingError } from './errors.js';
 
@@ -17,6 +18,7 @@ import { afterVersion, SealingError } from './errors.js';
 const VERSION = 1;
 const BOX_BYTES = CHUNK_BYTES + CHUNK_TAG_BYTES;
 const HASH_BYTES = nacl.hash.hashLength;
+const NO_BYTES = new Uint8Array(0);
 // The body's nonce is all zeros, so no chunk can share it.
 const CHUNK_NONCE_MARK = 1;
 // Work between pauses: about one frame.
@@ -74,17 +76,15 @@ export const sealAttachment = async (cipher, { contentKey, source, write, onProg
         onProgress,
         read: async (index) => {
             const length = shareOf(source.size, index);
-            const bytes = length ? await source.read(index * CHUNK_BYTES, length) : [];
+            const bytes = length ? await source.read(index * CHUNK_BYTES, length) : NO_BYTES;
             if (bytes.length !== length) {
                 throw new RangeError('The file changed while it was being sealed.');
             }
-            const padded = new Uint8Array(shareOf(paddedSize(source.size), index));
-            padded.set(bytes);
-            return padded;
+            const padding = shareOf(paddedSize(source.size), index) - length;
+            return padding ? concatBytes(bytes, new Uint8Array(padding)) : bytes;
         },
         handle: async (padded, index) => {
             const box = cipher.secretbox(padded, chunkNonce(index, count), contentKey);
-            padded.fill(0);
             await write(box);
             return box;
         },

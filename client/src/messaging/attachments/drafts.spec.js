@@ -162,8 +162,7 @@ describe('a Word file', () => {
 
     test('is refused if it has no words, or unpacks to too much', async () => {
         expect((await refusalOf('document', docx('<w:p/>'))).code).toBe('no_text');
-        const bomb = Buffer.from(docx(''));
-        bomb.writeUInt32LE(2 ** 30, bomb.lastIndexOf('PK\x01\x02') + 24);
+        const bomb = zipSync({ 'word/document.xml': new Uint8Array(26 * MEGABYTE) }, { level: 1 });
         expect((await refusalOf('document', bomb)).code).toBe('document_too_long');
     });
 });
