@@ -78,6 +78,12 @@ export const createPending = (life, { connection: { api } }, { store, tickets, d
             await write(id, entry);
             wake();
         },
-        discard: (id) => write(id, null),
+        /** A ticket takes its unsent replies with it. */
+        discard: async (id) => {
+            const going = entries().filter(({ ticketId, request }) =>
+                [ticketId, request.id].includes(id),
+            );
+            await Promise.all(going.map(({ request }) => write(request.id, null)));
+        },
     };
 };

@@ -1,6 +1,7 @@
 import { log } from '../../logger.js';
-import { byId } from '../collections.js';
+import { byId, without } from '../collections.js';
 import { asRefusal } from '../failures.js';
+import { deletions } from '../savedValues.js';
 import { createWorker } from '../worker.js';
 
 const KIND = 'ticket';
@@ -12,9 +13,14 @@ export const createTickets = (life, { connection: { api }, alerts }, store) => {
     // Ticket ids to fetch; null stands for the whole list.
     const stale = new Set();
 
-    const put = async (fresh) => {
+    /** A late reply never undoes a newer one, but what was `held` before asking always gives way. */
+    const put = async (fresh, held = {}) => {
         const known = store.getState().tickets;
-        const newer = fresh.filter(({ id, version }) => version > (known[id]?.version ?? 0));
+        const newer = fresh.filter(({ id, version }) =>
+            known[id] === held[id]
+                ? version !== known[id]?.version
+                : version > (known[id]?.version ?? 0),
+        );
         store.setState({ tickets: { ...known, ...byId(newer) } });
         for (const ticket of newer) {
             const before = known[ticket.id];
@@ -28,12 +34,18 @@ export const createTickets = (life, { connection: { api }, alerts }, store) => {
     };
 
     const fetchAll = async () => {
+        // After a restored backup the server may have fewer or older tickets than this device.
+        const held = store.getState().tickets;
+        const unlisted = new Set(Object.keys(held));
         let page;
         do {
             page = await api.listTickets({ after: page?.next });
-            await put(page.tickets);
+            await put(page.tickets, held);
+            page.tickets.forEach(({ id }) => unlisted.delete(id));
         } while (page.next);
-        store.setState({ loaded: true, error: null, answerMs: page.answerMs });
+        const tickets = without(store.getState().tickets, [...unlisted]);
+        store.setState({ tickets, loaded: true, error: null, answerMs: page.answerMs });
+        await life.records.write(deletions(KIND, [...unlisted]));
     };
 
     const fetchOne = async (id) => put([(await api.getTicket(id)).ticket]);
