@@ -1,10 +1,12 @@
 import { TRIAL_DAYS } from '@mayfly/protocol/billing';
 import { DAY_MS, MINUTE_MS } from '@mayfly/protocol/limits';
 
+import { startMailServer } from '../../../testing/mail-server.js';
+import { startServer } from '../../../testing/server.js';
 import { dumpDatabase, setPlan } from '../../../testing/wire-storage.js';
 import { refusal, tally, times, useServer } from '../../../testing/wire-suite.js';
 import { startTrial } from '../../../testing/wire-support.js';
-import { signIn } from '../../../testing/wire.js';
+import { request, signIn, WireClient } from '../../../testing/wire.js';
 
 const server = useServer();
 const buy = (client, planId) => client.http('POST', '/billing/purchase', { planId });
@@ -60,4 +62,26 @@ test('a purchase adds to the time that is left, and never shortens a plan withou
 
     await setPlan(server, client.userId);
     expect(await buy(client, 'monthly')).toMatchObject({ plan: 'premium', expiresAt: null });
+});
+
+test('a deployed server sells nothing, but still gives the trial', async () => {
+    const mail = await startMailServer();
+    const deployed = await startServer({
+        env: { MODE: 'serve', PUBLIC_URL: 'https://mayfly.example.com', SMTP_URL: mail.url },
+    });
+    try {
+        const email = 'sender@example.com';
+        await request(deployed, 'POST', '/auth/email', { body: { email } });
+        const body = { email, code: await mail.codeFor(email) };
+        const client = new WireClient(
+            deployed,
+            await request(deployed, 'POST', '/auth/verify', { body }),
+        );
+        expect((await client.http('GET', '/billing/plans')).plans).toEqual([]);
+        expect(await buy(client, 'monthly')).toMatchObject(refusal('forbidden'));
+        expect((await restore(client)).plan).toBe('free');
+        expect((await startTrial(client)).plan).toBe('premium');
+    } finally {
+        await Promise.all([deployed.stop(), mail.stop()]);
+    }
 });
