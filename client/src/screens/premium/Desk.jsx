@@ -75,11 +75,14 @@ export const Desk = ({ navigation }) => {
 };
 
 /** The selected ticket on a narrow screen. The desk stays live underneath it. */
-export const DeskTicket = () => (
-    <Page title="Ticket" layout="fill">
-        <Workspace />
-    </Page>
-);
+export const DeskTicket = () => {
+    const subject = useDeskState(({ ticket }) => ticket?.subject);
+    return (
+        <Page title="Ticket" subtitle={subject} layout="fill">
+            <Workspace />
+        </Page>
+    );
+};
 
 const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row' },

@@ -79,7 +79,7 @@ const OwnTicket = ({ ticket }) => {
         <>
             <Heading>
                 {ticket.priority && <PriorityBadge />}
-                <Status style={styles.status} {...ownerStatus(ticket, now, connection)} />
+                <Status small style={styles.status} {...ownerStatus(ticket, now, connection)} />
                 {canClose && (
                     <Button compact mode="text" busy={close.busy} onPress={close.run}>
                         Close ticket

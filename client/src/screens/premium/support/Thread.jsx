@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text as PlainText, ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { Note } from '../../parts/Note.jsx';
@@ -14,7 +14,7 @@ const LOOKS = {
 
 /** One message of a ticket. `look` is theirs, ours or note; `children` go under the words. */
 export const Said = ({ item: { body, createdAt }, author, look, now, children }) => {
-    const { colors } = useTheme();
+    const { colors, fonts } = useTheme();
     const { ground, ink, alignSelf } = LOOKS[look];
     const color = colors[ink];
     return (
@@ -22,9 +22,10 @@ export const Said = ({ item: { body, createdAt }, author, look, now, children })
             <Text variant="labelMedium" style={{ color }}>
                 {`${author} · ${formatMoment(createdAt, now)}`}
             </Text>
-            <Text selectable variant="bodyLarge" style={{ color }}>
+            {/* Paper's Text forces the app's direction; a message keeps its own. */}
+            <PlainText selectable style={[fonts.bodyLarge, { color }]}>
                 {body}
-            </Text>
+            </PlainText>
             {children}
         </View>
     );
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
+        alignContent: 'center',
         minHeight: 54,
         paddingHorizontal: GUTTER,
         paddingVertical: 4,
