@@ -3,8 +3,8 @@ import { MAX_THREAD_ENTRIES, PAGE_TICKETS, TICKETS_PER_HOUR } from '@mayfly/prot
 
 import { signIn, stopEveryone, until } from '../../../testing/people.js';
 import { startServer } from '../../../testing/server.js';
-import { times } from '../../../testing/wire.js';
 import { STAFF, WITH_STAFF } from '../../../testing/wire-support.js';
+import { times } from '../../../testing/wire.js';
 import { offline } from './failures.js';
 import { selectTickets } from './support/views.js';
 

@@ -4,9 +4,9 @@ import { DAY_MS, MINUTE_MS } from '@mayfly/protocol/limits';
 import { startMailServer } from '../../../testing/mail-server.js';
 import { startServer } from '../../../testing/server.js';
 import { dumpDatabase, setPlan } from '../../../testing/wire-storage.js';
-import { refusal, tally, times, useServer } from '../../../testing/wire-suite.js';
+import { refusal, tally, useServer } from '../../../testing/wire-suite.js';
 import { startTrial } from '../../../testing/wire-support.js';
-import { request, signIn, WireClient } from '../../../testing/wire.js';
+import { request, signIn, times, WireClient } from '../../../testing/wire.js';
 
 const server = useServer();
 const buy = (client, planId) => client.http('POST', '/billing/purchase', { planId });

@@ -4,16 +4,16 @@ import { DAY_MS, HOUR_MS } from '@mayfly/protocol/limits';
 import { PAGE_TICKETS, ticketReference } from '@mayfly/protocol/support';
 
 import { startServer } from '../../../../testing/server.js';
-import { idsOf, refusal, tally, times, useServer } from '../../../../testing/wire-suite.js';
+import { idsOf, refusal, tally, useServer } from '../../../../testing/wire-suite.js';
 import * as support from '../../../../testing/wire-support.js';
-import { signUp, WireClient } from '../../../../testing/wire.js';
+import { signUp, times, WireClient } from '../../../../testing/wire.js';
 
 const { asOwner, atDesk, deskTicket, fileTicket, listIds, startTrial, STAFF } = support;
 
 const options = {
     env: { ...support.WITH_STAFF.env, SUPPORT_PRIORITY_HOURS: '2', SUPPORT_STANDARD_HOURS: '10' },
 };
-const server = useServer(options);
+const server = useServer(() => options);
 const person = async (fields) => {
     const client = await signUp(server, { keys: 0, ...fields });
     client.socket.close();

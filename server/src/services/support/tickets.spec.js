@@ -5,13 +5,13 @@ import { DAY_MS, HOUR_MS } from '@mayfly/protocol/limits';
 import * as limits from '@mayfly/protocol/support';
 
 import { dumpDatabase, setPlan } from '../../../../testing/wire-storage.js';
-import { refusal, tally, times, useServer } from '../../../../testing/wire-suite.js';
+import { refusal, tally, useServer } from '../../../../testing/wire-suite.js';
 import * as support from '../../../../testing/wire-support.js';
-import { signUp } from '../../../../testing/wire.js';
+import { signUp, times } from '../../../../testing/wire.js';
 
 const { asOwner, atDesk, deskTicket, fileTicket, listIds, ownTicket, startTrial } = support;
 
-const server = useServer(support.WITH_STAFF);
+const server = useServer(() => support.WITH_STAFF);
 const clients = [];
 const person = async (email) => {
     const client = await signUp(server, { email, keys: 0 });
