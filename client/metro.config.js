@@ -5,4 +5,7 @@ const config = getDefaultConfig(__dirname);
 // The decoders, character maps and fonts of pdf.js.
 config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
 
+// A cached 'use dom' component holds its absolute path, so checkouts must not share a cache.
+config.cacheVersion = __dirname;
+
 module.exports = config;

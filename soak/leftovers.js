@@ -33,6 +33,7 @@ export const findLeftovers = async ({ servers, devices, countBlobs }) => {
     const found = {
         envelopes: await count('messages', { 'slots.ciphertext': { $exists: true } }),
         bodies: (await count('messages', { body: { $exists: true } })) + (await count('bodies')),
+        attachments: await count('attachments'),
         blobs: await countBlobs(),
     };
     for (const [name, left] of devices.map(leftOnDevice).flatMap(Object.entries)) {

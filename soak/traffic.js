@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { isPassing, offline } from '../client/src/messaging/failures.js';
+import { queueFile } from '../testing/attachments.js';
 
 const IDLE_MS = 20;
 const RETRY_MS = 100;
 const RETRACT_SHARE = 0.05;
+const ATTACHMENT_SHARE = 0.02;
 const LARGE_SHARE = 0.002;
 const LARGE_FILLER = '🦋'.repeat(3900);
 // Each of these is the chance of a mishap for one call, or for one hint.
@@ -119,7 +121,9 @@ export const startTraffic = ({ chats, devices }, ledger, dice) => {
                 return sleep(0);
             }
             const text = `Message ${counts.sent}${dice.chance(LARGE_SHARE) ? LARGE_FILLER : ''}`;
-            const id = await device.messenger.outbox.sendText(chatId, text);
+            const id = dice.chance(ATTACHMENT_SHARE)
+                ? await queueFile(device, chatId, text, { name: 'note.txt' })
+                : await device.messenger.outbox.sendText(chatId, text);
             counts.sent += 1;
             const entry = ledger.sent(
                 id,

@@ -24,14 +24,22 @@ export const claimActiveTab = ({ takeOver = false, onLost }) =>
             resolve('active');
             return new Promise(() => {});
         };
-        const patience = AbortSignal.timeout(RELEASE_WAIT_MS);
+        let patience = null;
+        // A free lock is taken with no time limit, which a busy machine could otherwise miss.
+        const holdOrWait = (lock) => {
+            if (lock) {
+                return holdUntilTaken();
+            }
+            patience = AbortSignal.timeout(RELEASE_WAIT_MS);
+            return navigator.locks.request(LOCK, { signal: patience }, holdUntilTaken);
+        };
         navigator.locks
-            .request(LOCK, takeOver ? { steal: true } : { signal: patience }, holdUntilTaken)
+            .request(LOCK, takeOver ? { steal: true } : { ifAvailable: true }, holdOrWait)
             .catch((error) => {
                 if (isHeld) {
                     isHeld = false;
                     onLost();
-                } else if (patience.aborted) {
+                } else if (patience?.aborted) {
                     resolve('elsewhere');
                 } else {
                     reject(error);

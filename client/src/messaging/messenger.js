@@ -34,7 +34,7 @@ export const createMessenger = (ports) => {
     const clearStorage = async () => {
         await ports.secrets.clear();
         await ports.records.clear();
-        await ports.files?.clear();
+        await ports.files.clear();
     };
 
     const resume = async (own, { account, connection, enter }) => {
