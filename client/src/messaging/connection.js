@@ -40,7 +40,7 @@ export const createConnection = (life, { onUnauthorized }) => {
             await hintListeners.get(event)?.(payload);
         } catch (error) {
             // The next sync makes up for it.
-            log.warn('A hint could not be used', error);
+            log[life.hasEnded() ? 'debug' : 'warn']('A hint could not be used', error);
         }
     };
 
