@@ -4,6 +4,7 @@ const ESM_PACKAGES = [
     'uuid',
     'unicode-segmenter',
     '@exodus',
+    '@noble',
     'htmlparser2',
     'entities',
     'domhandler',

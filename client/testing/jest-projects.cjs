@@ -13,6 +13,7 @@ const UNCOMPILED = [
     'standard-navigation',
     '@openspacelabs',
     '@exodus',
+    '@noble',
     'htmlparser2',
     'entities',
     'dom(handler|utils|elementtype|-serializer)',

@@ -20,6 +20,7 @@ export const MAX_DEVICES = 10;
 
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 24;
+export const HASH_BYTES = 32;
 export const KEY_STOCK = 100;
 export const KEY_REFILL_AT = 70;
 // How many of one device's one-time keys a single sender may take between refills.

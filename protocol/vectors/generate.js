@@ -1,4 +1,5 @@
-// Writes sealing.json from docs/sealing.md with bare tweetnacl, sharing no code with src/.
+// Writes sealing.json from docs/sealing.md with bare library calls, sharing no code with src/.
+import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 
 import nacl from 'tweetnacl';
@@ -32,7 +33,7 @@ const seal = (body, { outerPair = message, boundOneTime = oneTime } = {}) => {
     const binding = join(
         [1, 0],
         ...IDS.map((name) => facts[name]),
-        nacl.hash(body).slice(0, 32),
+        createHash('sha256').update(body).digest(),
         message.publicKey,
         boundOneTime.publicKey,
     );

@@ -14,7 +14,7 @@ const pause = () =>
         port2.postMessage(null);
     });
 
-const hash = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-512', bytes));
+const hash = async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
 
 export const loadCipher = async () => {
     setRandomSource((bytes) => crypto.getRandomValues(bytes));

@@ -9,7 +9,7 @@ import {
     VERSION_BYTES,
 } from '../attachments.js';
 import { concatBytes } from '../bytes.js';
-import { NONCE_BYTES } from '../limits.js';
+import { HASH_BYTES, NONCE_BYTES } from '../limits.js';
 import { afterVersion, SealingError } from './errors.js';
 
 // Both directions go from a `source`, `{size, read(offset, length)}`, to `write(bytes)`, and hold a
@@ -17,7 +17,6 @@ import { afterVersion, SealingError } from './errors.js';
 
 const VERSION = 1;
 const BOX_BYTES = CHUNK_BYTES + CHUNK_TAG_BYTES;
-const HASH_BYTES = nacl.hash.hashLength;
 const NO_BYTES = new Uint8Array(0);
 // The body's nonce is all zeros, so no chunk can share it.
 const CHUNK_NONCE_MARK = 1;

@@ -34,7 +34,7 @@ const open = async ({ sealed, ...facts }) => {
     return Buffer.concat(parts);
 };
 
-const sha512 = (...parts) => crypto.createHash('sha512').update(Buffer.concat(parts)).digest();
+const sha256 = (...parts) => crypto.createHash('sha256').update(Buffer.concat(parts)).digest();
 
 test.each([0, 1, ...[1, 2, 40].flatMap((n) => [-1, 0, 1].map((by) => n * CHUNK_BYTES + by))])(
     '%i bytes open as they were sealed',
@@ -57,7 +57,7 @@ test('the bytes are the documented ones, with either engine', async () => {
     for (const using of [cipher, createReferenceCipher()]) {
         const { sealed, digest } = await seal(plain, { using });
         expect(sealed.equals(Buffer.concat([Uint8Array.of(1), ...boxes]))).toBe(true);
-        expect(Buffer.from(digest)).toEqual(sha512(...boxes.map((box) => sha512(box))));
+        expect(Buffer.from(digest)).toEqual(sha256(...boxes.map((box) => sha256(box))));
     }
 });
 

@@ -56,7 +56,7 @@ const createCipher = (chosen, pause) => {
         pause,
     );
     return {
-        /** The jobs that tweetnacl does not do itself. */
+        /** The jobs that are not done in JavaScript. */
         nativeJobs: Object.keys(chosen),
         pause,
         keyPair: () => paced(agreement.keyPair),
@@ -68,16 +68,16 @@ const createCipher = (chosen, pause) => {
         secretbox: secretbox.seal,
         /** Null if the box is not authentic. */
         openSecretbox: secretbox.open,
-        /** Resolves to the SHA-512. */
+        /** Resolves to the SHA-256. */
         hash: async (bytes) => hash(bytes),
     };
 };
 
-/** tweetnacl throughout. `pause` lets the screen draw; `hash` may be a faster SHA-512. */
+/** Plain JavaScript throughout. `pause` lets the screen draw; `hash` may be a faster SHA-256. */
 export const createReferenceCipher = ({ pause = nextTimer, hash } = {}) =>
     createCipher(hash ? { hash } : {}, pause);
 
-/** Uses `crypto` for each job where it gives the known answers, and tweetnacl for the rest. */
+/** Uses `crypto` for each job where it gives the known answers, and JavaScript for the rest. */
 export const chooseCipher = (crypto, { pause = nextTimer } = {}) => {
     const proven = Object.entries(nativeEngines(crypto)).filter(([job, engine]) =>
         givesKnownAnswers(job, engine),

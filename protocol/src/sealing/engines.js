@@ -1,3 +1,4 @@
+import { sha256 } from '@noble/hashes/sha2.js';
 import nacl from 'tweetnacl';
 
 import { concatBytes, toBase64Url } from '../bytes.js';
@@ -15,7 +16,8 @@ export const REFERENCE_ENGINES = {
         multiplier: (keyPair) => (publicKey) => nacl.scalarMult(keyPair.secretKey, publicKey),
     },
     secretbox: { seal: nacl.secretbox, open: nacl.secretbox.open },
-    hash: nacl.hash,
+    // tweetnacl has only SHA-512, which most phones cannot do in hardware.
+    hash: sha256,
 };
 
 // OpenSSL imports a JWK ten times as fast as DER.
@@ -71,5 +73,5 @@ export const nativeEngines = (crypto) => ({
             }
         },
     },
-    hash: (bytes) => new Uint8Array(crypto.createHash('sha512').update(bytes).digest()),
+    hash: (bytes) => new Uint8Array(crypto.createHash('sha256').update(bytes).digest()),
 });

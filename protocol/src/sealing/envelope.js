@@ -2,15 +2,14 @@ import nacl from 'tweetnacl';
 
 import { concatBytes, toBase64, toUtf8 } from '../bytes.js';
 import { MESSAGE_TYPES } from '../events.js';
-import { KEY_BYTES, NONCE_BYTES } from '../limits.js';
+import { HASH_BYTES, KEY_BYTES, NONCE_BYTES } from '../limits.js';
 import { randomBytes } from './cipher.js';
 import { afterVersion, SealingError } from './errors.js';
 
 const VERSION = 1;
-const BODY_HASH_BYTES = 32;
 const UUID_LENGTH = 36;
 const BOUND_IDS = ['messageId', 'conversationId', 'senderId', 'senderDeviceId', 'deviceId'];
-const BINDING_BYTES = 2 + BOUND_IDS.length * UUID_LENGTH + BODY_HASH_BYTES + 2 * KEY_BYTES;
+const BINDING_BYTES = 2 + BOUND_IDS.length * UUID_LENGTH + HASH_BYTES + 2 * KEY_BYTES;
 const CIPHERTEXT_BYTES = 1 + KEY_BYTES + 2 * nacl.box.overheadLength + KEY_BYTES + BINDING_BYTES;
 
 /** All that the sender vouches for. The opener builds the same bytes from what it was told. */
@@ -20,13 +19,7 @@ const bindingOf = (facts, bodyHash, messagePublicKey, oneTimePublicKey) => {
     if (typeCode < 0 || ids.some((id) => id.length !== UUID_LENGTH)) {
         throw new SealingError('malformed', "The message's type or ids are not valid.");
     }
-    return concatBytes(
-        [VERSION, typeCode],
-        ...ids,
-        bodyHash.subarray(0, BODY_HASH_BYTES),
-        messagePublicKey,
-        oneTimePublicKey,
-    );
+    return concatBytes([VERSION, typeCode], ...ids, bodyHash, messagePublicKey, oneTimePublicKey);
 };
 
 const requireKey = (key) => {

@@ -2,7 +2,7 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import { ATTACHMENT_TYPES, FORMATS } from '@mayfly/protocol/attachments';
 import { fromBase64 } from '@mayfly/protocol/bytes';
 import { bytes } from '@mayfly/protocol/fields';
-import { MAX_ATTACHMENT_BYTES } from '@mayfly/protocol/limits';
+import { HASH_BYTES, MAX_ATTACHMENT_BYTES } from '@mayfly/protocol/limits';
 import { Refusal } from '@mayfly/protocol/refusals';
 import { openAttachment } from '@mayfly/protocol/sealing/attachment';
 import { SealingError } from '@mayfly/protocol/sealing/errors';
@@ -17,13 +17,12 @@ import { fillFile, readAll } from './sources.js';
 
 // How much of Reader's progress is the download; the rest is opening.
 const DOWNLOAD_SHARE = 0.85;
-const DIGEST_BYTES = 64;
 
 const BODY = z.object({
     format: z.string(),
     name: z.string().optional(),
     size: z.int().min(0).max(MAX_ATTACHMENT_BYTES),
-    digest: bytes(DIGEST_BYTES),
+    digest: bytes(HASH_BYTES),
 });
 
 // Players go by content, and would follow the addresses in a playlist that claimed to be a movie.
