@@ -39,12 +39,12 @@ export const createOutbox = (life, { store, connection, sync, mailbox, trust, de
         }
         try {
             const message = await uploads.before(entry, () =>
-                deliver(entry, () => Boolean(entries.find(id))),
+                deliver(entry, () => entries.isWanted(id)),
             );
             if (message) {
                 await mailbox.put([message]);
-                await entries.remove([id]);
             }
+            await entries.remove([id]);
         } catch (error) {
             if (isPassing(error)) {
                 entries.update(id, { inDoubt: true });

@@ -12,6 +12,7 @@ const idsOf = (entries) => entries.map(({ id }) => id);
 export const createOutboxEntries = (life) => {
     const { records, secrets } = life;
     const { queue } = life.ports.files;
+    const leaving = new Set();
     let lastPlace = 0;
 
     const find = (id) => life.get().outbox.find((entry) => entry.id === id);
@@ -45,6 +46,9 @@ export const createOutboxEntries = (life) => {
         find,
         update,
         save,
+
+        /** False from the moment that its removal is asked for, which takes a while to reach the disk. */
+        isWanted: (id) => Boolean(find(id)) && !leaving.has(id),
 
         /** Drops an entry that could not be saved. */
         abandon: (id) => {
@@ -88,7 +92,10 @@ export const createOutboxEntries = (life) => {
             const named = new Set(ids);
             const present = life.get().outbox.filter(({ id }) => named.has(id));
             if (present.length > 0) {
-                await erase(idsOf(present));
+                present.forEach(({ id }) => leaving.add(id));
+                await erase(idsOf(present)).finally(() =>
+                    present.forEach(({ id }) => leaving.delete(id)),
+                );
                 forget(idsOf(present));
                 await removeFiles(idsOf(present.filter(({ attachment }) => attachment)));
             }

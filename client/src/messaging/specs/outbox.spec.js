@@ -1,3 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { CALLS } from '@mayfly/protocol/events';
 import { DAY_MS, HOUR_MS, KEY_REFILL_AT, MAX_KEYS_PER_SENDER } from '@mayfly/protocol/limits';
 
 import { setUpWorld } from '../../../../testing/world.js';
@@ -100,6 +103,19 @@ test('a refused message says why, keeps over a restart, and can be retried or di
 
     expect(await readInOrder(recipient, chat)).toEqual(['Kept']);
     expect(JSON.stringify(sender.storage())).not.toContain(dropped);
+});
+
+test('a message discarded before it went out stays unsent, however slow the disk', async () => {
+    const { sender, recipient, chat } = await world.pair();
+    sender.line.once(CALLS.takeKeys, async (proceed, { messageId }) => {
+        const keys = await proceed();
+        sender.ports.secrets.beforeWrite = () => sleep(200);
+        sender.messenger.outbox.discard(messageId);
+        return keys;
+    });
+    await sender.messenger.outbox.sendText(chat, 'Thought better of it');
+    await sender.send(chat, 'Meant');
+    expect(await readInOrder(recipient, chat)).toEqual(['Meant']);
 });
 
 test('a text that is empty or too long is refused before it is queued', async () => {
