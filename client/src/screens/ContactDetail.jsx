@@ -15,7 +15,7 @@ import { useQuickAction } from './parts/useQuickAction.js';
 import { counted, isolated } from './parts/words.js';
 import { Fingerprints } from './people/Fingerprints.jsx';
 import { NewDevices } from './people/NewDevices.jsx';
-import { NicknameRow } from './premium/slots.jsx';
+import { NicknameRow } from './premium/NicknameRow.jsx';
 
 const VERIFICATIONS = {
     verified: { icon: 'check-decagram', text: 'Verified', tone: 'green' },

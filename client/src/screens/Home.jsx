@@ -2,12 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
+import { selectUnreadTickets } from '../messaging/support/views.js';
 import { selectUnreadCount } from '../messaging/views/inbox.js';
 import { Inbox } from './Inbox.jsx';
 import { Badge } from './parts/Badge.jsx';
 import { useMessengerState } from './parts/messenger.jsx';
 import { COLUMN_WIDTH } from './parts/themes.js';
-import { useSettingsBadge } from './premium/slots.jsx';
+import { useSupportState } from './premium/support/hooks.js';
 import { Settings } from './Settings.jsx';
 
 const Tabs = createBottomTabNavigator();
@@ -42,7 +43,7 @@ const TabBar = ({ state, navigation, insets }) => {
     const unread = useMessengerState(selectUnreadCount);
     const faces = {
         Inbox: { icon: 'message', badge: unread },
-        Settings: { icon: 'cog', badge: useSettingsBadge() },
+        Settings: { icon: 'cog', badge: useSupportState(selectUnreadTickets) || undefined },
     };
     const ground = { backgroundColor: colors.header, borderColor: colors.outlineVariant };
     return (

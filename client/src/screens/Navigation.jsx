@@ -9,9 +9,9 @@ import { useTheme } from 'react-native-paper';
 
 import { push } from '../device/push';
 import { selectUnreadCount } from '../messaging/views/inbox.js';
-import { IncomingUrls } from './links/slots.jsx';
+import { IncomingUrls } from './links/IncomingUrls.jsx';
+import { isReading } from './parts/isReading.js';
 import { useMessengerState } from './parts/messenger.jsx';
-import { ticketRoute } from './premium/slots.jsx';
 import { routesFor } from './routes.js';
 
 const Stack = createNativeStackNavigator();
@@ -20,18 +20,15 @@ const Stack = createNativeStackNavigator();
 // nothing of whom the user writes to, and no address can open a message.
 const LINKING = { prefixes: [], getPathFromState: () => '/', getStateFromPath: () => undefined };
 
-// Leaving one of these would destroy what is being read.
-const READERS = ['Reader', 'LinkReader'];
-
 const NotificationTaps = ({ navigation }) => {
     useEffect(
         () =>
             push.onMessage(({ kind, id }) => {
-                if (READERS.includes(navigation.getCurrentRoute()?.name)) {
+                if (isReading(navigation)) {
                     return;
                 }
                 if (kind === 'ticket') {
-                    navigation.navigate(...ticketRoute(id));
+                    navigation.navigate('Ticket', { ticketId: id });
                 } else {
                     navigation.navigate('Conversation', { conversationId: id });
                 }

@@ -6,7 +6,7 @@ import { Icon, useTheme } from 'react-native-paper';
 
 import { APP_VERSION } from '../device/version';
 import { selectBlocked } from '../messaging/views/people.js';
-import { LinkSettings } from './links/slots.jsx';
+import { LinkSettings } from './links/LinkSettings.jsx';
 import { Avatar } from './parts/Avatar.jsx';
 import { useMessenger, useMessengerState } from './parts/messenger.jsx';
 import { Note } from './parts/Note.jsx';
@@ -14,7 +14,7 @@ import { Page } from './parts/Page.jsx';
 import { Prompt } from './parts/Prompt.jsx';
 import { Row, Section } from './parts/Row.jsx';
 import { formatCount } from './parts/words.js';
-import { PremiumSettings } from './premium/slots.jsx';
+import { PremiumSettings } from './premium/PremiumSettings.jsx';
 import { DeleteAccount, SignOut } from './settings/Leaving.jsx';
 
 const Count = ({ of }) => (of.length > 0 ? <Note>{formatCount(of.length)}</Note> : null);

@@ -1,6 +1,5 @@
 import { email } from '@mayfly/protocol/fields';
 
-import { WelcomeLinks } from './links/slots.jsx';
 import { Banner, Problem } from './parts/Banner.jsx';
 import { Button } from './parts/Button.jsx';
 import { OfflineBanner, useConnection } from './parts/Connection.jsx';
@@ -46,7 +45,13 @@ export const Welcome = ({ navigation }) => {
             <Button busy={field.busy} onPress={field.submit}>
                 Continue
             </Button>
-            <WelcomeLinks />
+            <Button
+                mode="text"
+                icon="link-variant"
+                onPress={() => navigation.navigate('ComposeLink')}
+            >
+                Use a sealed link instead
+            </Button>
             <ChangeServer />
         </Cover>
     );

@@ -6,7 +6,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { hasRealKeyboard, isSendKey } from '../../device/typing';
-import { AttachButton } from '../media/slots.jsx';
+import { AttachButton } from '../media/AttachButton.jsx';
 import { IconButton } from '../parts/Button.jsx';
 import { useDraft } from '../parts/drafts.jsx';
 import { explain } from '../parts/explain.js';

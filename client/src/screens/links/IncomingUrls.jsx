@@ -3,11 +3,9 @@ import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { handoff } from '../../device/handoff';
+import { isReading } from '../parts/isReading.js';
 import { useMessenger, useMessengerState } from '../parts/messenger.jsx';
 import { destinationOfHandoff, destinationOfUrl } from './destinations.js';
-
-// Leaving one of these would destroy what is being read.
-const READERS = ['Reader', 'LinkReader'];
 
 // The system repeats the URL that launched the app whenever it is asked, as after a sign-out.
 let isLaunchUrlTaken = false;
@@ -52,7 +50,7 @@ export const IncomingUrls = ({ navigation }) => {
             return undefined;
         }
         const go = () => {
-            if (!READERS.includes(navigation.getCurrentRoute()?.name)) {
+            if (!isReading(navigation)) {
                 stopListening();
                 setWaiting(null);
                 navigation.dispatch(StackActions.push(...waiting));
