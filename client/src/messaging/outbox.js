@@ -30,7 +30,7 @@ export const createOutbox = (life, { store, connection, sync, mailbox, trust, de
     const sendEntry = async (entry) => {
         const { id } = entry;
         if (Date.now() - entry.queuedAt > OUTBOX_CONFIRM_AFTER_MS) {
-            return entries.update(id, { state: 'stale' });
+            return entries.save(id, { state: 'stale' });
         }
         if (entry.inDoubt) {
             // The last try may have arrived. If so, the sync lists it and that settles the entry.

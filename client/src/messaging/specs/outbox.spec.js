@@ -78,6 +78,12 @@ test('what has waited over 7 days goes out only when the sender says so', async 
     await sender.send(chat, 'New');
     expect(statuses(sender, chat)).toEqual(['delivered', 'stale']);
 
+    // Once asked, the question stands, even if the clock was wrong.
+    shiftClock(-7 * DAY_MS);
+    await sender.restart();
+    expect(statuses(sender, chat)).toEqual(['delivered', 'stale']);
+    jest.restoreAllMocks();
+
     await sender.messenger.outbox.retry(old);
     await sender.receive(old);
     expect(await readInOrder(recipient, chat)).toEqual(['New', 'Old']);
