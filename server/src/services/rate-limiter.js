@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@mayfly/protocol/limits';
 import { Refusal } from '@mayfly/protocol/refusals';
 import { Dependencies, Injectable } from '@nestjs/common';
 
@@ -6,6 +7,12 @@ import { SETTINGS } from '../settings.js';
 import { Clock, later } from './clock.js';
 import { SecretService } from './secret.service.js';
 import { Sweeper } from './sweeper.js';
+
+const waitFor = (retryAfterMs) => {
+    const minutes = Math.ceil(retryAfterMs / MINUTE_MS);
+    const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+    return new Refusal('rate_limited', `Too many tries. Try again in ${wait}.`, { retryAfterMs });
+};
 
 /**
  * Counts in the database, so a limit holds across processes. A rule is `{name, limit, windowMs}`.
@@ -39,7 +46,7 @@ export class RateLimiter {
                 lease.left -= 1;
                 return;
             } else {
-                throw new Refusal('rate_limited', undefined, { retryAfterMs: lease.dueAt - now });
+                throw waitFor(lease.dueAt - now);
             }
         }
     }

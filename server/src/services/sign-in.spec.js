@@ -59,8 +59,9 @@ test('a code lasts ten minutes', async () => {
 test('an address gets ten codes an hour', async () => {
     const email = newEmail();
     expect(tally(await times(14, () => ask(email)))).toEqual({ ok: 10, rate_limited: 4 });
-    const { status, retryAfterMs } = await ask(email);
+    const { status, message, retryAfterMs } = await ask(email);
     expect(status).toBe(429);
+    expect(message).toMatch(/Try again in \d+ minutes/);
     expect(retryAfterMs).toBeGreaterThan(HOUR_MS / 2);
     await server.advanceClock(retryAfterMs);
     expect((await ask(email)).ok).toBe(true);
