@@ -157,6 +157,7 @@ test('check 4: the 11th free attachment opens the paywall, and nothing is upload
 
     await person.button('Attach').click();
     await expect(person.button('Start free trial')).toBeVisible();
+    await expect(person.text('You have used your 10 free attachments.')).toBeVisible();
     expect(uploads).toEqual([]);
     expect(await storedAttachments(server)).toEqual(before);
 

@@ -66,6 +66,7 @@ export const Paywall = () => {
     const messenger = useMessenger();
     const say = useSnackbar();
     const user = useMessengerState((state) => state.user);
+    const isOutOfAttachments = useMessengerState((state) => state.attachmentsLeft === 0);
     const isPremium = user.plan === 'premium';
     const offersTrial = !user.trialUsed && !isPremium;
     const { run, busy, error } = useAction(async (action, ...values) => {
@@ -74,6 +75,13 @@ export const Paywall = () => {
     });
     return (
         <Page title="Mayfly Premium" layout="rows">
+            {isOutOfAttachments && !isPremium && (
+                <Banner
+                    flush
+                    tone="warning"
+                    icon="paperclip"
+                >{`You have used your ${FREE_ATTACHMENTS} free attachments. Each comes back 7 days after it was sent. Text is always free.`}</Banner>
+            )}
             <Section title={`Your plan: ${subscriptionOf(user)}`}>
                 {BENEFITS.map((benefit) => (
                     <Row key={benefit.title} {...benefit} />
