@@ -8,14 +8,18 @@ const isSameOrLonger = (before, after) =>
 export const changedFields = (before, after) => {
     const $set = {};
     const $unset = {};
-    for (const field of Object.keys({ ...before, ...after })) {
-        const [old, value] = [before[field], after[field]];
-        if (value === old) {
+    for (const field in before) {
+        if (before[field] !== undefined && after[field] === undefined) {
+            $unset[field] = true;
+        }
+    }
+    for (const field in after) {
+        const old = before[field];
+        const value = after[field];
+        if (value === old || value === undefined) {
             continue;
         }
-        if (value === undefined) {
-            $unset[field] = true;
-        } else if (isSameOrLonger(old, value)) {
+        if (isSameOrLonger(old, value)) {
             value.forEach((item, index) => {
                 if (item !== old[index]) {
                     $set[`${field}.${index}`] = item;

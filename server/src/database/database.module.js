@@ -16,6 +16,7 @@ const OUTAGE_WAIT_MS = 5000;
                 uri: mongodbUrl,
                 retryAttempts: 0,
                 writeConcern: JOURNALED,
+                promoteBuffers: true,
                 readPreference: 'primary',
                 serverSelectionTimeoutMS: OUTAGE_WAIT_MS,
             }),

@@ -52,6 +52,12 @@ export class Store {
         return ids.length ? this.#reads.add(ids) : [];
     }
 
+    /** A `get` that gives only these fields, for callers to whom decoding the rest would be waste. */
+    getterOf(projection) {
+        const reads = new Batcher((entries) => this.#readAll(entries, projection));
+        return async (id) => (await reads.add([id]))[0];
+    }
+
     /**
      * Applies `edit(document | null, alongside)`, which returns the next document, null to delete
      * it, or the same one. It may throw, and it runs again if another process wrote first, so it
@@ -109,16 +115,22 @@ export class Store {
         return { namespace: this.collection.namespace, name, ...fields };
     }
 
-    async #find(ids) {
+    async #find(ids, projection) {
         const unique = [...new Set(ids)];
         const found = await this.collection
-            .find({ _id: { $in: unique } }, { batchSize: unique.length + 1, ...TRUSTED_TEXT })
+            .find(
+                { _id: { $in: unique } },
+                { projection, batchSize: unique.length + 1, ...TRUSTED_TEXT },
+            )
             .toArray();
         return new Map(found.map((document) => [document._id, document]));
     }
 
-    async #readAll(entries) {
-        const found = await this.#find(entries.flatMap(({ request }) => request));
+    async #readAll(entries, projection) {
+        const found = await this.#find(
+            entries.flatMap(({ request }) => request),
+            projection,
+        );
         for (const { request, resolve } of entries) {
             resolve(request.map((id) => found.get(id) ?? null));
         }

@@ -88,7 +88,7 @@ export class KeysService {
             if (after.next !== before.next && [KEY_REFILL_AT, 0].includes(rings.keysLeft(after))) {
                 this.notifier.syncDevices([deviceId]);
             }
-            if (after.holds.length % SETTLE_EVERY_HOLDS === 0) {
+            if (rings.heldCount(after) % SETTLE_EVERY_HOLDS === 0) {
                 this.#dropSettledHolds(after).catch((error) =>
                     logFailure('Settling holds failed', error),
                 );

@@ -10,6 +10,8 @@ import { callingDevice } from './sessions.service.js';
 export class Rosters {
     constructor(database) {
         this.database = database;
+        // A group's history is many times the size of the rest.
+        this.conversation = database.conversations.getterOf({ kind: 1, members: 1, revision: 1 });
     }
 
     /** Accounts by id, without those that have been deleted. */
@@ -19,7 +21,7 @@ export class Rosters {
     }
 
     async load(conversationId, senderId) {
-        const conversation = await this.database.conversations.get(conversationId);
+        const conversation = await this.conversation(conversationId);
         return { conversation, users: await this.users([senderId, ...memberIdsOf(conversation)]) };
     }
 

@@ -128,7 +128,7 @@ export class SendingService {
      * clear. Each removal changes the conversation before it looks, so one of the two sees the other.
      */
     async #recheck(message) {
-        const conversation = await this.database.conversations.get(message.conversationId);
+        const conversation = await this.rosters.conversation(message.conversationId);
         return conversation?.revision === message.conversationRevision
             ? message
             : this.messages.reconcile(message);

@@ -5,14 +5,14 @@ export const keyRings = defineCollection(
     'keyRings',
     {
         // One-time keys, packed. Those before `next` have been handed out.
-        stock: String,
+        stock: Buffer,
         next: Number,
         // How many each sender has taken since the last refill, by user id.
         takers: Object,
         spare: { id: String, publicKey: String, addedAt: Date },
         retiredSpares: [{ _id: false, id: String, addedAt: Date, retiredAt: Date }],
-        // Each packs a message, its sender, the key and when the hold lapses.
-        holds: [String],
+        // Packed too. Each is a message, its sender, the key and when the hold lapses.
+        holds: Buffer,
         // Spent keys that no message's slot names.
         spentKeyIds: [String],
         uploads: Number,

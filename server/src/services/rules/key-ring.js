@@ -4,13 +4,15 @@ import { KEY_HOLD_MS, KEY_STOCK, MAX_KEYS_PER_SENDER } from '@mayfly/protocol/li
 import { Refusal } from '@mayfly/protocol/refusals';
 
 import {
-    holdPrefix,
+    holdCount,
     keyAt,
     keyCount,
     keysFrom,
-    packHold,
+    lastHoldOf,
+    NONE,
+    packHolds,
     packKeys,
-    unpackHold,
+    unpackHolds,
     unpackKeys,
 } from './key-packing.js';
 import { later, SETTLE_MS } from './timing.js';
@@ -24,12 +26,12 @@ const MAX_RETIRED_SPARES = 100;
 const idsOf = (stock) => unpackKeys(stock).map(({ id }) => id);
 
 export const newRing = (spareKey, now) => ({
-    stock: '',
+    stock: NONE,
     next: 0,
     takers: {},
     spare: { ...spareKey, addedAt: now },
     retiredSpares: [],
-    holds: [],
+    holds: NONE,
     spentKeyIds: [],
     uploads: 0,
 });
@@ -39,29 +41,29 @@ export const keysLeft = (ring) => keyCount(ring.stock) - ring.next;
 // A send that was checked in a hold's last instant may still be landing.
 const lapseOf = ({ heldUntil }) => later(heldUntil, SETTLE_MS);
 
-export const holdsOf = (ring) => ring.holds.map(unpackHold);
+export const holdsOf = (ring) => unpackHolds(ring.holds);
+
+export const heldCount = (ring) => holdCount(ring.holds);
 
 export const holdFor = (ring, taker, now) => {
-    const prefix = holdPrefix(taker);
-    const packed = ring?.holds.findLast((hold) => hold.startsWith(prefix));
-    const hold = packed && unpackHold(packed);
+    const hold = ring ? lastHoldOf(ring.holds, taker) : undefined;
     return hold?.heldUntil > now ? hold : undefined;
 };
 
 const givesOneTimeKey = (ring, senderId) =>
     keysLeft(ring) > 0 &&
     (ring.takers[senderId] ?? 0) < MAX_KEYS_PER_SENDER &&
-    ring.holds.length < MAX_HOLDS;
+    heldCount(ring) < MAX_HOLDS;
 
 /** False only for a device that has not uploaded keys since its database was restored. */
 export const canServe = (ring, senderId) =>
     Boolean(ring && (ring.spare || givesOneTimeKey(ring, senderId)));
 
 /** A sender whose hold is dropped meets `stale_keys` and takes again. */
-const withRoomForHold = (holds) => {
-    const oldestSpare =
-        holds.length < MAX_HOLDS ? -1 : holds.findIndex((hold) => unpackHold(hold).spare);
-    return oldestSpare < 0 ? holds : holds.toSpliced(oldestSpare, 1);
+const withRoomForHold = (ring) => {
+    const holds = heldCount(ring) < MAX_HOLDS ? [] : holdsOf(ring);
+    const oldestSpare = holds.findIndex(({ spare }) => spare);
+    return oldestSpare < 0 ? ring.holds : packHolds(holds.toSpliced(oldestSpare, 1));
 };
 
 export const take = (ring, { messageId, senderId }, now) => {
@@ -78,7 +80,7 @@ export const take = (ring, { messageId, senderId }, now) => {
         spare,
         heldUntil: later(now, KEY_HOLD_MS),
     };
-    const holds = [...withRoomForHold(ring.holds), packHold(hold)];
+    const holds = Buffer.concat([withRoomForHold(ring), packHolds([hold])]);
     const dueAt = ring.dueAt ?? lapseOf(hold);
     if (spare) {
         return { ...ring, holds, dueAt };
@@ -96,13 +98,14 @@ export const addSpentKeys = (ring, keyIds) =>
         : ring;
 
 const withoutHolds = (ring, isOver, isUsed) => {
-    const over = holdsOf(ring).filter(isOver);
+    const holds = holdsOf(ring);
+    const over = holds.filter(isOver);
     if (!over.length) {
         return ring;
     }
     const wasted = over.filter((hold) => !hold.spare && !isUsed(hold)).map(({ keyId }) => keyId);
     return addSpentKeys(
-        { ...ring, holds: ring.holds.filter((hold) => !isOver(unpackHold(hold))) },
+        { ...ring, holds: packHolds(holds.filter((hold) => !isOver(hold))) },
         wasted,
     );
 };
@@ -122,7 +125,7 @@ export const settleHolds = (ring, sent, checkedAt) =>
 /** Sets when the sweep should next settle the holds. */
 export const reschedule = (ring) => ({
     ...ring,
-    dueAt: ring.holds.length ? lapseOf(unpackHold(ring.holds[0])) : undefined,
+    dueAt: heldCount(ring) ? lapseOf(holdsOf(ring)[0]) : undefined,
 });
 
 const retireSpare = ({ spare, retiredSpares }, now) =>
@@ -136,7 +139,7 @@ const forget = (ring, erasedKeyIds) => {
     const erased = new Set(erasedKeyIds);
     return {
         ...ring,
-        holds: ring.holds.filter((hold) => !erased.has(unpackHold(hold).keyId)),
+        holds: packHolds(holdsOf(ring).filter(({ keyId }) => !erased.has(keyId))),
         retiredSpares: ring.retiredSpares.filter(({ id }) => !erased.has(id)),
         spentKeyIds: ring.spentKeyIds.filter((id) => !erased.has(id)),
     };
@@ -161,7 +164,7 @@ export const upload = (ring, { oneTimeKeys, spareKey, erasedKeyIds }, pastKeyIds
     }
     if (added.length) {
         Object.assign(next, {
-            stock: keysFrom(ring.stock, ring.next) + packKeys(added),
+            stock: Buffer.concat([keysFrom(ring.stock, ring.next), packKeys(added)]),
             next: 0,
             takers: {},
         });
@@ -185,7 +188,7 @@ export const empty = (ring, now) => ({
         ),
         idsOf(keysFrom(ring.stock, ring.next)),
     ),
-    stock: '',
+    stock: NONE,
     next: 0,
     spare: null,
     retiredSpares: retireSpare(ring, now),

@@ -74,7 +74,7 @@ test('senders who take and never send cannot grow a ring without end, or cost it
     for (let index = 0; index < 1500; index += 1) {
         ring = rings.take(ring, takerOf(index), now);
     }
-    expect(ring.holds).toHaveLength(1000);
+    expect(rings.heldCount(ring)).toBe(1000);
     expect([0, 1, 1499].map((index) => rings.holdFor(ring, takerOf(index), now)?.spare)).toEqual([
         false,
         undefined,
