@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { selectTimeline } from '../messaging/views/timeline.js';
 import { Composer } from './conversation/Composer.jsx';
@@ -40,7 +41,7 @@ const Unwritable = ({ conversation: { unwritable, peer } }) => {
 export const Conversation = withConversation(({ conversation, navigation }) => {
     const { id, title, peer, keyChanges, unwritable } = conversation;
     const messenger = useMessenger();
-    const items = useMessengerState((state) => selectTimeline(state, id));
+    const items = useMessengerState(useShallow((state) => selectTimeline(state, id)));
     const list = useRef(null);
     const [detailsId, setDetailsId] = useState(null);
     const details = detailsId && items.find((item) => item.id === detailsId);

@@ -76,7 +76,7 @@ const ToLatest = () => (
 const renderToLatest = () => <ToLatest />;
 
 /** A conversation's messages and events, the latest at the bottom. `listRef` is its FlatList's. */
-export const Timeline = ({ items, inGroup, onOpen, onDetails, listRef }) => {
+export const Timeline = memo(({ items, inGroup, onOpen, onDetails, listRef }) => {
     const { colors, dark } = useTheme();
     const messages = useMemo(() => items.map(toChatMessage).reverse(), [items]);
     const renderMessage = useCallback(
@@ -110,7 +110,7 @@ export const Timeline = ({ items, inGroup, onOpen, onDetails, listRef }) => {
             renderInputToolbar={() => null}
         />
     );
-};
+});
 
 const styles = StyleSheet.create({
     message: { paddingHorizontal: 12, paddingTop: 3 },
