@@ -13,12 +13,10 @@ export const createBlobDisk = async (dataDir) => {
     await mkdir(dir, { recursive: true });
     const mount = spawnSync('mount', ['-t', 'tmpfs', '-o', `size=${DISK_BYTES}`, 'tmpfs', dir]);
     const canFill = mount.status === 0;
-    const unmount = () => canFill && spawnSync('umount', ['--lazy', dir]);
-    process.once('exit', unmount);
+    process.once('exit', () => canFill && spawnSync('umount', ['--lazy', dir]));
 
     return {
         canFill,
-        unmount,
 
         fillForAWhile: async () => {
             await writeFile(filler, Buffer.alloc(DISK_BYTES)).catch((error) => {

@@ -1,5 +1,6 @@
 // npm run soak -- [--messages 100000] [--kills 100] [--people 48] [--seed 1]
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -30,6 +31,8 @@ process.once('SIGINT', () => process.exit(130));
 const dataDir = await mkdtemp(path.join(tmpdir(), 'mayfly-soak-'));
 const startDatabase = () => startMongod({ dataDir: path.join(dataDir, 'database') });
 const disk = await createBlobDisk(dataDir);
+// At exit, so that Ctrl-C leaves nothing either.
+process.once('exit', () => rmSync(dataDir, { recursive: true, force: true, maxRetries: 3 }));
 let mongod = await startDatabase();
 const server = await startServer({ env: { MONGODB_URL: mongod.url, DATA_DIR: dataDir } });
 
@@ -63,6 +66,4 @@ try {
 } finally {
     await server.stop();
     await mongod.stop();
-    disk.unmount();
-    await rm(dataDir, { recursive: true });
 }
