@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -7,5 +9,8 @@ config.resolver.assetExts.push('wasm', 'bcmap', 'pfb');
 
 // A cached 'use dom' component holds its absolute path, so checkouts must not share a cache.
 config.cacheVersion = __dirname;
+
+// Metro's default leaves one of two cores idle, which doubles a first build.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()));
 
 module.exports = config;

@@ -8,6 +8,23 @@ const USUAL_PLACES = [
     'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+// Chromium takes one such list, so this repeats what matters of Playwright's.
+const UNWANTED_FEATURES = [
+    // Each new window would load two hidden pages for its address bar, at over a second of CPU.
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    // These reach for the network.
+    'AimEnabled',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    // These upset navigation or closing under Playwright.
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'PaintHolding',
+].join(',');
+
 /** The Chromium named by CHROMIUM_PATH, else one that is installed, else undefined. */
 export function findChromium() {
     const chosen = process.env.CHROMIUM_PATH;
@@ -26,6 +43,7 @@ export const chromiumLaunchOptions = () => ({
         '--disable-sync',
         '--disable-quic',
         '--no-first-run',
+        `--disable-features=${UNWANTED_FEATURES}`,
         // Loopback is all that a test may reach.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
         '--use-fake-device-for-media-stream',

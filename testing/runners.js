@@ -7,6 +7,8 @@ import { ROOT } from '../launcher/paths.cjs';
 
 // Each worker has a server beside it, and memory runs short before cores do.
 const MAX_WORKERS = 4;
+// One more than the cores, because workers often wait for the journal or a timer.
+const JEST_WORKERS = Math.min(MAX_WORKERS, availableParallelism() + 1);
 
 /** Runs a tool and gives `{passed, failed}`. A tool that fails counts as at least one failure. */
 async function runTool(script, configure, count) {
@@ -31,7 +33,7 @@ export const eslint = () => runTool('eslint/bin/eslint.js', () => ({ args: ['.']
 export const prettier = () =>
     runTool('prettier/bin/prettier.cjs', () => ({ args: ['--check', '.'] }));
 
-export const jest = (args = [], workers = Math.min(MAX_WORKERS, availableParallelism())) =>
+export const jest = (args = [], workers = JEST_WORKERS) =>
     runTool(
         'jest/bin/jest.js',
         (reportFile) => ({
