@@ -12,6 +12,7 @@ import { logFailure } from '../logger.js';
 import { AccountsService } from './accounts.service.js';
 import { AttachmentQuota } from './attachment-quota.js';
 import { BlobStore } from './blobs/blob-store.js';
+import { Chores } from './chores.js';
 import { Clock } from './clock.js';
 import { MessagesService } from './messages.service.js';
 import { RateLimiter } from './rate-limiter.js';
@@ -32,17 +33,21 @@ const isUnsent = ({ state }) => state === 'uploading' || state === 'stored';
     MessagesService,
     AccountsService,
     RateLimiter,
+    Chores,
     Clock,
     Sweeper,
 )
 export class AttachmentsService {
-    constructor(model, blobs, quota, messages, accounts, limiter, clock, sweeper) {
+    constructor(model, blobs, quota, messages, accounts, limiter, chores, clock, sweeper) {
         this.rows = new Store(model);
         this.blobs = blobs;
         this.quota = quota;
         this.messages = messages;
         this.limiter = limiter;
+        this.chores = chores;
         this.clock = clock;
+        // A slow store can finish a dead process's upload after the first delete, so look again later.
+        chores.define('upload given up', (upload) => this.#discard(upload), { settleMs: DAY_MS });
         messages.useAttachments({
             bind: (facts) => this.#bind(facts),
             release: ({ attachmentId, messageId }) =>
@@ -98,7 +103,7 @@ export class AttachmentsService {
     async #begin(ownerId, facts) {
         const { id, size: sizeBytes, mime, durationSec } = facts;
         const [objectKey, chargeId] = [`attachments/${randomUUID()}`, randomUUID()];
-        const { before, after } = await this.rows.change(id, (row) => {
+        const { after } = await this.chores.change(this.rows, id, (row, owe) => {
             if (row?.state === 'ending') {
                 return row;
             }
@@ -108,15 +113,15 @@ export class AttachmentsService {
             if (row && row.state !== 'uploading') {
                 return row;
             }
+            if (row) {
+                owe('upload given up', { id, objectKey: row.objectKey });
+            }
             const fresh = { ownerId, state: 'uploading', chargeId, sizeBytes, mime, durationSec };
             return { ...fresh, ...row, objectKey, dueAt: this.clock.after(UNSENT_MS) };
         });
         if (after.state === 'ending') {
             await this.#erase(after);
             return this.#begin(ownerId, facts);
-        }
-        if (before?.state === 'uploading') {
-            await this.blobs.delete(before.objectKey);
         }
         return after;
     }
@@ -155,11 +160,15 @@ export class AttachmentsService {
 
     /** Marks the row first, so that nothing can bind it and the sweep finishes what a crash cuts. */
     async #end(id, shouldEnd) {
-        const { after } = await this.rows.change(id, (row) =>
-            row && row.state !== 'ending' && shouldEnd(row)
-                ? { ...row, state: 'ending', dueAt: this.clock.now() }
-                : row,
-        );
+        const { after } = await this.chores.change(this.rows, id, (row, owe) => {
+            if (!row || row.state === 'ending' || !shouldEnd(row)) {
+                return row;
+            }
+            if (row.state === 'uploading') {
+                owe('upload given up', { id, objectKey: row.objectKey });
+            }
+            return { ...row, state: 'ending', dueAt: this.clock.now() };
+        });
         if (after?.state === 'ending') {
             await this.#erase(after);
         }
@@ -171,6 +180,13 @@ export class AttachmentsService {
         }
         await this.blobs.delete(objectKey);
         await this.rows.change(_id, (row) => (row?.objectKey === objectKey ? null : row));
+    }
+
+    /** Deletes one try's blob, unless the row names it and so will delete it in its own time. */
+    async #discard({ id, objectKey }) {
+        if ((await this.rows.get(id))?.objectKey !== objectKey) {
+            await this.blobs.delete(objectKey);
+        }
     }
 
     /** A send can die between binding and storing its message. */

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
@@ -9,7 +9,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { MAX_SEALED_BYTES } from '@mayfly/protocol/attachments';
 import { CALLS } from '@mayfly/protocol/events';
-import { DAY_MS, FREE_ATTACHMENTS, MESSAGE_LIFETIME_MS } from '@mayfly/protocol/limits';
+import { DAY_MS, FREE_ATTACHMENTS, HOUR_MS, MESSAGE_LIFETIME_MS } from '@mayfly/protocol/limits';
 
 import { storedAttachments } from '../../../testing/attachments.js';
 import { startServer } from '../../../testing/server.js';
@@ -172,6 +172,26 @@ describe('an upload', () => {
         expect(await download(recipient, id)).toEqual(BYTES);
         expect(existsSync(blobPath(stalled))).toBe(false);
         expect(await leftOf(sender)).toBe(FREE_ATTACHMENTS - 1);
+    });
+
+    test.each([
+        ['replaced', (sender, id) => upload(sender, { id })],
+        ['withdrawn', (sender, id) => sender.http('DELETE', `/attachments/${id}`)],
+    ])('that was %s is swept even if a slow store finishes it later', async (_how, giveUp) => {
+        const sender = await signUp(server);
+        await must(upload(sender));
+        const { id, request } = beginUpload(sender);
+        await eventually(async () => (await leftOf(sender)) === FREE_ATTACHMENTS - 2);
+        const stalled = await rowOf(id);
+        await must(giveUp(sender, id));
+        await server.advanceClock(HOUR_MS);
+        await server.sweep();
+
+        await writeFile(blobPath(stalled), BYTES);
+        await server.advanceClock(DAY_MS);
+        await server.sweep();
+        expect(existsSync(blobPath(stalled))).toBe(false);
+        request.destroy();
     });
 
     test('serves one message, of its owner', async () => {

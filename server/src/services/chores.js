@@ -16,7 +16,7 @@ import { Sweeper } from './sweeper.js';
 @Injectable()
 @Dependencies(Database, Clock, Sweeper)
 export class Chores {
-    #handlers = new Map();
+    #kinds = new Map();
 
     constructor(database, clock, sweeper) {
         this.chores = database.chores;
@@ -24,8 +24,9 @@ export class Chores {
         sweeper.add('chores', () => this.#sweep());
     }
 
-    define(kind, handler) {
-        this.#handlers.set(kind, handler);
+    /** `settleMs` is the time until the second run. */
+    define(kind, handler, { settleMs = SETTLE_MS } = {}) {
+        this.#kinds.set(kind, { handler, settleMs });
     }
 
     /** `store.change`, whose edit also gets `owe(kind, subject)`. Resolves when that is done too. */
@@ -35,7 +36,8 @@ export class Chores {
             owed = [];
             const owe = (kind, subject) => {
                 owed.push({ kind, subject });
-                const $set = { kind, subject, revision: 1, dueAt: this.clock.after(SETTLE_MS) };
+                const dueAt = this.clock.after(this.#kinds.get(kind).settleMs);
+                const $set = { kind, subject, revision: 1, dueAt };
                 alongside(this.chores.upsert(randomUUID(), { $set }));
             };
             return edit(document, owe, alongside);
@@ -47,7 +49,7 @@ export class Chores {
     }
 
     #run({ kind, subject }) {
-        return this.#handlers.get(kind)(subject);
+        return this.#kinds.get(kind).handler(subject);
     }
 
     async #sweep() {

@@ -5,10 +5,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { OCTET_STREAM } from '@mayfly/protocol/attachments';
 import { CALLS } from '@mayfly/protocol/events';
-import { MINUTE_MS } from '@mayfly/protocol/limits';
+import { DAY_MS, MINUTE_MS } from '@mayfly/protocol/limits';
 
 import { startMongod } from '../../../launcher/mongod.js';
+import { storedAttachments } from '../../../testing/attachments.js';
 import { startServer } from '../../../testing/server.js';
 import { storedContent } from '../../../testing/wire-storage.js';
 import { NO_CONTENT, refusal, synced } from '../../../testing/wire-suite.js';
@@ -133,6 +135,31 @@ describe.each([
             return {
                 act: () => recipient.http('POST', '/devices/keys', body),
                 check: async () => expect((await recipient.uploadKeys(body)).keysLeft).toBe(7),
+            };
+        }));
+
+    test('an attachment that is tried again strands no blob', () =>
+        atEachWrite(async () => {
+            const { token } = await signUp(server, { keys: 0 });
+            const _id = randomUUID();
+            const upload = () =>
+                fetch(`${server.url}/attachments?id=${_id}&mime=image/*&size=4`, {
+                    method: 'POST',
+                    headers: { Authorization: `Bearer ${token}`, 'Content-Type': OCTET_STREAM },
+                    body: 'blob',
+                }).then((response) => response.json());
+            await must(upload());
+            // As if the first try had died between storing its blob and recording that.
+            await server.db
+                .collection('attachments')
+                .updateOne({ _id }, { $set: { state: 'uploading' } });
+            return {
+                act: upload,
+                check: async () => {
+                    await server.advanceClock(DAY_MS);
+                    await server.sweep();
+                    expect(await storedAttachments(server)).toEqual({ rows: [], blobs: [] });
+                },
             };
         }));
 
