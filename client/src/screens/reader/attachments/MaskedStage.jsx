@@ -5,7 +5,7 @@ import { Icon } from 'react-native-paper';
 import { IconButton } from '../../parts/Button.jsx';
 import { READER_THEME } from '../theme.js';
 import { Toolbar } from '../Toolbar.jsx';
-import { frameIn, peepAt, tourOf, windowSize } from './peephole.js';
+import { layOut, peepAt, tourOf } from './peephole.js';
 
 const { colors } = READER_THEME;
 const ZOOMS = [1, 2, 3];
@@ -24,11 +24,11 @@ export const MaskedStage = ({ aspect, isPage, hidden, onUse, children }) => {
         setStop(null);
     }
 
-    const frame = frameIn(stage, aspect);
-    const size = windowSize(frame, isPage);
-    const tour = tourOf(frame, size, zoom);
+    const layout = layOut(stage, { aspect, isPage, zoom });
+    const { frame } = layout;
+    const tour = tourOf(layout);
     const point = finger ?? tour[stop];
-    const { window, picture } = peepAt(point ?? { x: 0, y: 0 }, frame, size, zoom);
+    const { window, picture } = peepAt(point ?? { x: 0, y: 0 }, layout);
 
     // A move's own location is relative to whichever view the finger has reached.
     const follow = ({ nativeEvent: { pageX, pageY } }) =>
@@ -60,8 +60,8 @@ export const MaskedStage = ({ aspect, isPage, hidden, onUse, children }) => {
             <View
                 testID="masked-stage"
                 style={styles.stage}
-                onLayout={({ nativeEvent: { layout } }) =>
-                    layout.width * layout.height && setStage(layout)
+                onLayout={({ nativeEvent: { layout: size } }) =>
+                    size.width * size.height && setStage(size)
                 }
                 onStartShouldSetResponder={() => true}
                 onResponderTerminationRequest={() => false}
