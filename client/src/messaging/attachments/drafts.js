@@ -34,7 +34,7 @@ const NOT_DOCUMENTS = {
 const photo = async ({ file, kind }, { media }) => {
     const format = REDRAWN_AS[kind];
     if (!format) {
-        throw problem('not_a_photo');
+        throw problem(kind === 'movie' ? 'send_as_video' : 'not_a_photo');
     }
     const redrawn = await media.redraw(file, format).catch(() => {
         throw problem('photo_unreadable', { label: kind.toUpperCase() });

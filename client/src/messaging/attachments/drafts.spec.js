@@ -183,6 +183,8 @@ test.each([
     ['document', 'an empty file', '', /empty/],
     ['document', 'blank lines', '\ufeff \r\n', /no text/],
     ['photo', 'a drawing', '<svg></svg>', /not a photo/],
+    ['photo', 'a video', fixture('located.mp4'), /Send videos with Video/],
+    ['video', 'MP3 sound', fixture('mp3-sound.mp4'), /sound.*AAC/],
     ['video', 'WebM', Buffer.from('1a45dfa3', 'hex'), /Only MP4 and MOV/],
     ['video', 'HEVC', fixture('hevc.mp4'), /is HEVC.*H\.264/],
     ['video', 'over three minutes', fixture('too-long.mp4'), /longer than 3 minutes/],

@@ -16,7 +16,7 @@ const MESSAGES = {
         `This video is ${label}, which not every device can play. ${AS_MP4} Cameras call that “Most compatible”.`,
     sound_codec: `Not every device can play this recording's sound. ${AS_MP4}`,
     movie_extras: `This video has extra tracks that may hold its location. ${AS_MP4}`,
-    send_as_video: 'This is a video or sound file, not a document. Send videos with Video.',
+    send_as_video: 'This is a video or sound file. Send videos with Video.',
     unsupported_document:
         'Reader shows PDF, Word (.docx), text and image files, and this is none of them. Save it as a PDF and send that.',
     old_office:

@@ -5,6 +5,13 @@ const VISUAL_ENTRY_BYTES = 78;
 // Baseline, Main, Extended and High: 8 bits and 4:2:0, which is all that phones decode.
 const H264_PROFILES = new Set([66, 77, 88, 100]);
 const CODEC_LABELS = { hvc1: 'HEVC', hev1: 'HEVC', dvh1: 'HEVC', av01: 'AV1', vp09: 'VP9' };
+// An `mp4a` track can also hold MP3. Its codec is the first byte of the decoder's descriptor (tag 4),
+// inside the stream's (tag 3). Each tag is followed by a length of up to four bytes (ISO/IEC 14496-1).
+const SOUND_CODEC =
+    // eslint-disable-next-line no-control-regex
+    /esds\0{4}\x03[\x80-\xff]{0,3}[\0-\x7f][^]{3}\x04[\x80-\xff]{0,3}[\0-\x7f]([^])/;
+const SOUND_ENTRY_BYTES = 256;
+const MP3_CODECS = new Set(['\x69', '\x6b']);
 
 const tableOf = (trak) => boxAt(trak, 'mdia', 'minf', 'stbl');
 const descriptionOf = (trak) => boxesIn(boxAt(tableOf(trak), 'stsd').body.subarray(8))[0];
@@ -12,7 +19,14 @@ const descriptionOf = (trak) => boxesIn(boxAt(tableOf(trak), 'stsd').body.subarr
 /** `vide`, `soun`, or what else the track holds: timed metadata, subtitles, a time code. */
 export const handlerOf = (trak) => lettersAt(boxAt(trak, 'mdia', 'hdlr').body, 8);
 
-export const isAac = (trak) => descriptionOf(trak)?.type === 'mp4a';
+export const isAac = (trak) => {
+    const { type, body } = descriptionOf(trak) ?? {};
+    if (type !== 'mp4a') {
+        return false;
+    }
+    const entry = String.fromCharCode(...body.subarray(0, SOUND_ENTRY_BYTES));
+    return !MP3_CODECS.has(SOUND_CODEC.exec(entry)?.[1]);
+};
 
 /** Null if every device plays this picture, else a name for its codec. */
 export const unplayableCodecOf = (trak) => {
