@@ -14,7 +14,7 @@ export const DeviceLimit = () => {
         </Button>
     );
     return (
-        <Page title="Too many devices" layout="rows" footer={footer}>
+        <Page title="Too many devices" onBack={null} layout="rows" footer={footer}>
             <Banner flush tone="warning" icon="devices">
                 {`An account can have ${MAX_DEVICES} devices. Remove one that you no longer use, and this one takes its place.`}
             </Banner>
