@@ -156,7 +156,7 @@ describe("an operator's commands", () => {
             output: expect.stringContaining('Messages ended: 1'),
         });
 
-        const after = await new WireClient(await mayfly([]).server(), recipient).connect();
+        const after = await new WireClient(await mayfly([]).server(), recipient).unlock();
         expect((await after.read(id)).code).toBe('gone');
         expect((await after.sync()).keysLeft).toBe(0);
     });

@@ -59,7 +59,7 @@ export async function restored() {
         const restore = await service('restore.service.js', 'RestoreService');
         const { messages, devices } = await restore.makeSafe();
         console.log(
-            `Messages ended: ${messages}. Key stocks emptied: ${devices}. It is safe to serve.`,
+            `Messages ended: ${messages}. Devices locked until they give a code: ${devices}. It is safe to serve.`,
         );
     });
 }

@@ -125,6 +125,13 @@ export class WireClient {
         return this.connect({ keepHints });
     }
 
+    /** After a restore. The server must have the fixed code. */
+    async unlock() {
+        await must(this.http('POST', '/auth/email', { email: this.email }));
+        await must(this.http('POST', '/devices/unlock', { code: '000000' }));
+        return this.connect();
+    }
+
     uploadKeys(body) {
         return must(this.http('POST', '/devices/keys', body));
     }

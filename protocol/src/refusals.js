@@ -5,6 +5,7 @@ export const REFUSALS = {
     unauthorized: { status: 401, message: 'Sign in again.' },
     premium_required: { status: 402, message: 'This needs Mayfly Premium.' },
     forbidden: { status: 403, message: 'You are not allowed to do that.' },
+    device_locked: { status: 403, message: 'Unlock this device with a code from your e-mail.' },
     not_found: { status: 404, message: 'That could not be found.' },
     stale_keys: { status: 409, message: "The recipients' devices have changed." },
     no_devices: { status: 409, message: "This person hasn't finished signing up." },

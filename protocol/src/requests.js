@@ -38,6 +38,8 @@ export const registerDevice = z.object({
     spareKey: key,
 });
 
+export const unlockDevice = z.object({ code });
+
 export const updateKeys = z.object({
     oneTimeKeys: listOf(key, KEY_STOCK).default([]),
     spareKey: key.optional(),

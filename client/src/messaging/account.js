@@ -55,6 +55,8 @@ export const createAccount = (life, { connection, directory, keyring, sync, ente
     return {
         registerDevice,
         onUnauthorized: () => wipe(session()?.deviceId ? leavingReason : null),
+        // A sign-in that never finished has nothing worth unlocking.
+        onLocked: () => (session()?.deviceId ? life.set({ phase: 'locked' }) : wipe(null)),
 
         /** Resolves to the address in its clean form. */
         requestCode: async (typedEmail) => {
@@ -72,6 +74,13 @@ export const createAccount = (life, { connection, directory, keyring, sync, ente
                 await secrets.write({ session: { token, email: request.email } });
             }
             await registerDevice();
+        },
+
+        /** After the server was restored. The device keeps its keys, so no contact sees a change. */
+        unlock: async (typedCode) => {
+            await api.unlockDevice(parse(requests.unlockDevice, { code: typedCode }));
+            connection.retryNow();
+            await sync.now();
         },
 
         /** `changes` are `{displayName?, themeId?}`. */

@@ -25,6 +25,7 @@ export const assemble = (life, { store, wipe }) => {
     const parts = { store, wipe, onEnter: (listener) => enterListeners.push(listener) };
     parts.connection = createConnection(life, {
         onUnauthorized: () => parts.account.onUnauthorized(),
+        onLocked: () => parts.account.onLocked(),
     });
     parts.trust = createTrust(life);
     parts.directory = createDirectory(life, parts);

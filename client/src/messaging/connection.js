@@ -5,7 +5,7 @@ import { offline } from './failures.js';
 import { createWorker } from './worker.js';
 
 /** The line to the server: HTTP at any time, and a socket once this device is registered. */
-export const createConnection = (life, { onUnauthorized }) => {
+export const createConnection = (life, { onUnauthorized, onLocked }) => {
     const { network, connectivity, appActivity } = life.ports;
     const replies = new Mutex();
     const hintListeners = new Map();
@@ -18,6 +18,8 @@ export const createConnection = (life, { onUnauthorized }) => {
         }
         if (code === 'unauthorized') {
             onUnauthorized();
+        } else if (code === 'device_locked') {
+            onLocked();
         } else if (code === 'offline' && !socket && life.get().connection !== 'offline') {
             life.set({ connection: 'offline' });
             greetServer();

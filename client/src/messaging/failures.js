@@ -19,7 +19,14 @@ const MESSAGES = {
     unexpected: 'Something went wrong. Try again.',
 };
 
-const PASSING = new Set(['offline', 'internal', 'unavailable', 'rate_limited', 'storage']);
+const PASSING = new Set([
+    'offline',
+    'internal',
+    'unavailable',
+    'rate_limited',
+    'storage',
+    'device_locked',
+]);
 
 export const failure = (code, details) => new Refusal(code, MESSAGES[code], details);
 
@@ -28,5 +35,5 @@ export const offline = () => failure('offline');
 /** Any error as a Refusal that is safe to show. */
 export const asRefusal = (error) => (error instanceof Refusal ? error : failure('unexpected'));
 
-/** Whether the same call may succeed later with no help from the user. */
+/** Whether the same call may succeed later, so that what is queued should stay. */
 export const isPassing = (error) => PASSING.has(error.code);

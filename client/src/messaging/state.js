@@ -1,5 +1,5 @@
 export const INITIAL_STATE = {
-    /** loading, failed, signedOut, deviceLimit, needsProfile or ready */
+    /** loading, failed, signedOut, deviceLimit, locked, needsProfile or ready */
     phase: 'loading',
     /** Why the phase is `failed`, as a Refusal. */
     startError: null,

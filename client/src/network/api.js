@@ -16,6 +16,7 @@ export const createApi = (request) => ({
     deleteAccount: () => request('DELETE', '/me'),
 
     registerDevice: (data) => request('POST', '/devices', { data }),
+    unlockDevice: (data) => request('POST', '/devices/unlock', { data }),
     updateKeys: (data) => request('POST', '/devices/keys', { data }),
     removeDevice: (id) => request('DELETE', `/devices/${part(id)}`),
 

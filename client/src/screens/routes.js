@@ -22,6 +22,7 @@ import { ProfileSetup } from './ProfileSetup.jsx';
 import { Protection } from './Protection.jsx';
 import { Reader } from './Reader.jsx';
 import { SignInCode } from './SignInCode.jsx';
+import { Unlock } from './Unlock.jsx';
 import { Welcome } from './Welcome.jsx';
 
 // Pushed, because a modal escapes the capture shield; and with no transition or swipe, which
@@ -34,6 +35,7 @@ const routesOf = (screens, options) =>
 const ROUTES_BY_PHASE = {
     signedOut: routesOf({ Welcome, SignInCode }),
     deviceLimit: routesOf({ DeviceLimit }),
+    locked: routesOf({ Unlock }),
     needsProfile: routesOf({ ProfileSetup }),
     ready: [
         ...routesOf({ Home, NewConversation, NewGroup, Conversation, GroupInfo, AddMember }),

@@ -1,17 +1,19 @@
 import * as requests from '@mayfly/protocol/requests';
-import { Bind, Controller, Delete, Dependencies, Post } from '@nestjs/common';
+import { Bind, Controller, Delete, Dependencies, Ip, Post } from '@nestjs/common';
 
-import { Caller } from '../middleware/auth.guard.js';
+import { Caller, EvenIfLocked } from '../middleware/auth.guard.js';
 import { BodyAs, IdParam } from '../middleware/inputs.js';
 import { DevicesService } from '../services/devices.service.js';
 import { KeysService } from '../services/keys.service.js';
+import { RestoreService } from '../services/restore.service.js';
 
 @Controller('devices')
-@Dependencies(DevicesService, KeysService)
+@Dependencies(DevicesService, KeysService, RestoreService)
 export class DevicesController {
-    constructor(devices, keys) {
+    constructor(devices, keys, restore) {
         this.devices = devices;
         this.keys = keys;
+        this.restore = restore;
     }
 
     @Post()
@@ -24,6 +26,13 @@ export class DevicesController {
     @Bind(Caller(), BodyAs(requests.updateKeys))
     async uploadKeys(caller, body) {
         return { keysLeft: await this.keys.upload(caller, body) };
+    }
+
+    @Post('unlock')
+    @EvenIfLocked()
+    @Bind(Caller(), BodyAs(requests.unlockDevice), Ip())
+    unlock(caller, body, address) {
+        return this.restore.unlock(caller, body, address);
     }
 
     @Delete(':id')

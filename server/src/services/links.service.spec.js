@@ -1,15 +1,13 @@
-import { execFile } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdir, readdir, rename, rm, rmdir } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 
 import { HOUR_MS, MAX_BODY_BYTES, MESSAGE_LIFETIME_MS, MINUTE_MS } from '@mayfly/protocol/limits';
 import { LINK_CLAIM_MS } from '@mayfly/protocol/links';
 import request from 'supertest';
 
-import paths from '../../../testing/paths.cjs';
+import { makeSafe } from '../../../testing/backups.js';
 import { startServer } from '../../../testing/server.js';
 
 const random = (size) => randomBytes(size).toString('base64');
@@ -144,18 +142,7 @@ test('a link whose blob was not restored is gone', async () => {
 
 test('making a restored backup safe deletes every link', async () => {
     const link = await make();
-    const script = `
-        import { openServices } from './main.js';
-        import { RestoreService } from './services/restore.service.js';
-        import { readSettings } from './settings.js';
-        const services = await openServices(readSettings(process.env));
-        await services.get(RestoreService).makeSafe();
-        await services.close();`;
-    await promisify(execFile)(process.execPath, ['--input-type=module', '--eval', script], {
-        cwd: paths.fromRoot('server/dist'),
-        env: { MONGODB_URL: server.mongodbUrl, DATA_DIR: server.dataDir },
-    });
-
+    await makeSafe(server);
     expect(await leftovers()).toEqual(NOTHING);
     expect(await link.open()).toMatchObject(GONE);
 });

@@ -32,9 +32,12 @@ const addresseesIn = ({ conversation, users, sender }, senderId, recipientIds) =
     return { userIds, targets };
 };
 
-const requireRecipient = (targets, senderId) => {
+// Only a restore leaves a device without so much as a spare key.
+const STILL_LOCKED = 'They have not unlocked Mayfly since the server was restored from a backup.';
+
+const requireRecipient = (targets, senderId, message) => {
     if (targets.every(({ userId }) => userId === senderId)) {
-        throw new Refusal('no_devices');
+        throw new Refusal('no_devices', message);
     }
 };
 
@@ -106,7 +109,7 @@ export class SendingService {
                 ? { ...deviceView(device), userId, key: { id: keyId, publicKey, spare } }
                 : [];
         });
-        requireRecipient(devices, senderId);
+        requireRecipient(devices, senderId, STILL_LOCKED);
         return { devices };
     }
 

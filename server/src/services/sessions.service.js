@@ -36,8 +36,8 @@ export class SessionsService {
         this.clock = clock;
     }
 
-    /** The caller that `token` stands for: `{userId, deviceId, user, tokenHash}`. */
-    async authenticate(token) {
+    /** The caller that `token` stands for: `{userId, deviceId, user, tokenHash, isLocked}`. */
+    async authenticate(token, { evenIfLocked = false } = {}) {
         const userId = typeof token === 'string' && TOKEN.exec(token)?.[1];
         if (!userId) {
             throw new Refusal('unauthorized');
@@ -50,6 +50,9 @@ export class SessionsService {
         if (!caller) {
             throw new Refusal('unauthorized');
         }
+        if (caller.isLocked && !evenIfLocked) {
+            throw new Refusal('device_locked');
+        }
         return caller;
     }
 
@@ -57,6 +60,7 @@ export class SessionsService {
         const matches = (holder) => holder.tokenHash === tokenHash;
         const device = user?.devices.find(matches);
         const isKnown = device || user?.signIns.find(matches)?.expiresAt > this.clock.now();
-        return isKnown ? { userId: user._id, deviceId: device?.id ?? null, user, tokenHash } : null;
+        const { id: deviceId = null, locked: isLocked = false } = device ?? {};
+        return isKnown ? { userId: user._id, deviceId, user, tokenHash, isLocked } : null;
     }
 }

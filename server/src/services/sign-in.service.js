@@ -65,8 +65,7 @@ export class SignInService {
     }
 
     async verify({ email, code }, address) {
-        await this.limiter.spendByAddress(GUESSES_BY_ADDRESS, address);
-        await this.#useCode(email, code);
+        await this.useCode({ email, code }, address);
         const { _id: userId } = await this.accounts.findOrCreate(email);
         const { token, tokenHash } = newToken(userId);
         const { after } = await this.database.users.change(userId, (user) => {
@@ -83,7 +82,8 @@ export class SignInService {
     }
 
     /** A guess is counted and judged in one write, so parallel guesses get no extra tries. */
-    async #useCode(email, code) {
+    async useCode({ email, code }, address) {
+        await this.limiter.spendByAddress(GUESSES_BY_ADDRESS, address);
         const guessHash = this.#hashCode(email, code);
         const { before } = await this.#changeCode(email, (stored) => {
             if (!stored?.triesLeft || stored.dueAt <= this.clock.now()) {

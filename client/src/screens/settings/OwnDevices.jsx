@@ -23,7 +23,7 @@ export const OwnDevices = ({ title, note }) => {
                     <Row
                         key={device.id}
                         icon={icon}
-                        title={name}
+                        title={device.locked ? `${name} (locked)` : name}
                         detail={`Added: ${added}\nLast seen: ${formatMoment(device.lastSeen)}`}
                         control={
                             <IconButton

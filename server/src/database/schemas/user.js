@@ -10,6 +10,8 @@ const device = {
     appVersion: String,
     createdAt: Date,
     lastSeen: Date,
+    // From a restore until the device gives a sign-in code.
+    locked: Boolean,
 };
 
 /** Devices and tokens live in the account, so one write adds, caps or removes them. */

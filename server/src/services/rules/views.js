@@ -14,6 +14,7 @@ export const ownDeviceView = (device) => ({
     appVersion: device.appVersion,
     createdAt: device.createdAt,
     lastSeen: device.lastSeen,
+    locked: device.locked,
 });
 
 export const contactView = (contact, user, { owner, isPremium }) => ({
