@@ -1,5 +1,5 @@
 import { Batcher } from './batcher.js';
-import { changedFields } from './changed-fields.js';
+import { conditionalUpdate } from './conditional-update.js';
 import { isDuplicate } from './outage.js';
 import { FORMAT } from './schemas/define.js';
 
@@ -31,7 +31,7 @@ const onlyLostAnInsert = ({ writeErrors, writeConcernErrors, cause }) =>
  * Every race in the server is decided by the one conditional write in `#swap`.
  */
 export class Store {
-    #reads = new Batcher((entries) => this.#readAll(entries));
+    #whole = this.viewOf();
     #changes = new Batcher((entries) => this.#changeAll(entries));
     #client;
     #writeConcern;
@@ -44,18 +44,19 @@ export class Store {
     }
 
     /** The document, or null. Callers may share the object, so it must not be changed in place. */
-    async get(id) {
-        return (await this.getMany([id]))[0];
+    get(id) {
+        return this.#whole.get(id);
     }
 
-    async getMany(ids) {
-        return ids.length ? this.#reads.add(ids) : [];
+    getMany(ids) {
+        return this.#whole.getMany(ids);
     }
 
-    /** A `get` that gives only these fields, for callers to whom decoding the rest would be waste. */
-    getterOf(projection) {
+    /** A `get` and `getMany` of only these fields, where decoding the rest would be waste. */
+    viewOf(projection) {
         const reads = new Batcher((entries) => this.#readAll(entries, projection));
-        return async (id) => (await reads.add([id]))[0];
+        const getMany = async (ids) => (ids.length ? reads.add(ids) : []);
+        return { getMany, get: async (id) => (await getMany([id]))[0] };
     }
 
     /**
@@ -187,10 +188,12 @@ export class Store {
         if (!stored) {
             return this.#write('insertOne', { document: { format: FORMAT, ...latest } });
         }
-        const filter = { _id, revision: stored.revision };
         return latest
-            ? this.#write('updateOne', { filter, update: changedFields(stored, latest) })
-            : this.#write('deleteOne', { filter });
+            ? this.#write('updateOne', {
+                  filter: { _id },
+                  update: conditionalUpdate(stored, latest),
+              })
+            : this.#write('deleteOne', { filter: { _id, revision: stored.revision } });
     }
 
     async #commit(writes) {

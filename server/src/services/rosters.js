@@ -4,25 +4,35 @@ import { Database } from '../database/database.js';
 import { memberIdsOf, requireMember, requireNotBlockedBy } from './rules/membership.js';
 import { callingDevice } from './sessions.service.js';
 
+const byId = (users) => new Map(users.filter(Boolean).map((user) => [user._id, user]));
+
 /** Who is in a conversation and on which devices, read afresh each time: nothing is cached. */
 @Injectable()
 @Dependencies(Database)
 export class Rosters {
+    #conversations;
+    #members;
+
     constructor(database) {
         this.database = database;
-        // A group's history is many times the size of the rest.
-        this.conversation = database.conversations.getterOf({ kind: 1, members: 1, revision: 1 });
+        // Every message reads these twice or more, and decoding is most of the cost of a read.
+        this.#conversations = database.conversations.viewOf({ kind: 1, members: 1, revision: 1 });
+        this.#members = database.users.viewOf({ devices: 1, blockedIds: 1 });
+    }
+
+    conversation(id) {
+        return this.#conversations.get(id);
     }
 
     /** Accounts by id, without those that have been deleted. */
     async users(ids) {
-        const found = await this.database.users.getMany([...new Set(ids)]);
-        return new Map(found.filter(Boolean).map((user) => [user._id, user]));
+        return byId(await this.database.users.getMany(ids));
     }
 
     async load(conversationId, senderId) {
         const conversation = await this.conversation(conversationId);
-        return { conversation, users: await this.users([senderId, ...memberIdsOf(conversation)]) };
+        const users = await this.#members.getMany([senderId, ...memberIdsOf(conversation)]);
+        return { conversation, users: byId(users) };
     }
 
     /** The roster of a conversation that the caller may write to, with the `sender` device. */
