@@ -24,7 +24,8 @@ const UNCOMPILED = [
 /** The app under jest-expo's preset for one phone. Only the files in natives/ stand in for anything. */
 const phoneProject = (platform) => {
     const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-    const [, babelOptions] = preset.transform[BABEL_PATTERN];
+    // As Metro compiles it. Without the engine, Babel rewrites syntax that Hermes has, slowly.
+    const caller = { ...preset.transform[BABEL_PATTERN][1].caller, engine: 'hermes' };
     return {
         ...preset,
         displayName: platform,
@@ -36,7 +37,7 @@ const phoneProject = (platform) => {
             ...preset.transform,
             [BABEL_PATTERN]: [
                 'babel-jest',
-                { ...babelOptions, configFile: path.join(CLIENT, 'babel.config.js') },
+                { caller, configFile: path.join(CLIENT, 'babel.config.js') },
             ],
         },
         transformIgnorePatterns: [
