@@ -3,22 +3,24 @@ import { MongooseModule } from '@nestjs/mongoose';
 
 import { SETTINGS } from '../settings.js';
 import { Database } from './database.js';
-import { JOURNALED } from './store.js';
+import { journaledConcernFor } from './durability.js';
+import { OUTAGE_WAIT_MS } from './outage.js';
 
-// How long a call waits for a database that is down before it is refused as `unavailable`.
-const OUTAGE_WAIT_MS = 5000;
+const CONNECTION_OPTIONS = {
+    promoteBuffers: true,
+    readPreference: 'primary',
+    serverSelectionTimeoutMS: OUTAGE_WAIT_MS,
+};
 
 @Module({
     imports: [
         MongooseModule.forRootAsync({
             inject: [SETTINGS],
-            useFactory: ({ mongodbUrl }) => ({
+            useFactory: async ({ mongodbUrl }) => ({
+                ...CONNECTION_OPTIONS,
                 uri: mongodbUrl,
                 retryAttempts: 0,
-                writeConcern: JOURNALED,
-                promoteBuffers: true,
-                readPreference: 'primary',
-                serverSelectionTimeoutMS: OUTAGE_WAIT_MS,
+                writeConcern: await journaledConcernFor(mongodbUrl, CONNECTION_OPTIONS),
             }),
         }),
     ],

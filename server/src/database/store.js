@@ -1,13 +1,13 @@
 import { Batcher } from './batcher.js';
 import { conditionalUpdate } from './conditional-update.js';
-import { isDuplicate } from './outage.js';
+import { watchForRestart } from './durability.js';
+import { giveUpAfter, isDuplicate, OUTAGE_WAIT_MS } from './outage.js';
 import { FORMAT } from './schemas/define.js';
 
-/** A write is acknowledged once it is in the journal, on a majority where there are replicas. */
-export const JOURNALED = { w: 'majority', journal: true };
 const UNJOURNALED = { w: 1, journal: false };
 // A write that has not landed by then is given up, which bounds how late a change can appear.
 const WRITE_TIMEOUT_MS = 10_000;
+const ANSWER_TIMEOUT_MS = OUTAGE_WAIT_MS + WRITE_TIMEOUT_MS;
 const WALK_BATCH = 200;
 // Only this driver wrote the strings, and checking them again walks every byte of ciphertext.
 const TRUSTED_TEXT = { enableUtf8Validation: false };
@@ -40,7 +40,7 @@ export class Store {
         // The driver's own collection: Mongoose's casting costs more than the queries do.
         this.collection = model.db.db.collection(model.collection.name);
         this.#client = model.db.getClient();
-        this.#writeConcern = journaled ? JOURNALED : UNJOURNALED;
+        this.#writeConcern = journaled ? this.#client.writeConcern : UNJOURNALED;
     }
 
     /** The document, or null. Callers may share the object, so it must not be changed in place. */
@@ -118,12 +118,11 @@ export class Store {
 
     async #find(ids, projection) {
         const unique = [...new Set(ids)];
-        const found = await this.collection
-            .find(
-                { _id: { $in: unique } },
-                { projection, batchSize: unique.length + 1, ...TRUSTED_TEXT },
-            )
-            .toArray();
+        const cursor = this.collection.find(
+            { _id: { $in: unique } },
+            { projection, batchSize: unique.length + 1, ...TRUSTED_TEXT },
+        );
+        const found = await giveUpAfter(ANSWER_TIMEOUT_MS, cursor.toArray());
         return new Map(found.map((document) => [document._id, document]));
     }
 
@@ -138,6 +137,7 @@ export class Store {
     }
 
     async #changeAll(entries) {
+        const hasRestarted = watchForRestart(this.#client);
         const found = await this.#find(entries.map(({ request }) => request.id));
         const writes = [];
         const plans = new Map();
@@ -157,7 +157,7 @@ export class Store {
         const results = await this.#commit(writes);
         const beaten = [];
         for (const { writeIndex, entries, reports } of plans.values()) {
-            if (writeIndex === undefined || didApply(results, writeIndex)) {
+            if (writeIndex === undefined ? !hasRestarted() : didApply(results, writeIndex)) {
                 reports.forEach((report) => report());
             } else {
                 beaten.push(...entries);
@@ -199,13 +199,14 @@ export class Store {
     async #commit(writes) {
         // What was read may not be in the journal yet. A write that matches nothing still waits for it.
         const flush = this.#write('deleteOne', { filter: { _id: '' } });
+        const writing = this.#client.bulkWrite(writes.length ? writes : [flush], {
+            writeConcern: this.#writeConcern,
+            verboseResults: true,
+            ignoreUndefined: true,
+            maxTimeMS: WRITE_TIMEOUT_MS,
+        });
         try {
-            return await this.#client.bulkWrite(writes.length ? writes : [flush], {
-                writeConcern: this.#writeConcern,
-                verboseResults: true,
-                ignoreUndefined: true,
-                timeoutMS: WRITE_TIMEOUT_MS,
-            });
+            return await giveUpAfter(ANSWER_TIMEOUT_MS, writing);
         } catch (error) {
             if (onlyLostAnInsert(error)) {
                 return error.partialResult;

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@mayfly/protocol/limits';
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.js';
+import { giveUpAfter } from '../database/outage.js';
 
 const PING_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -16,8 +17,7 @@ export class HealthService {
 
     /** Whether the primary answers. Anyone can ask, so those who ask together share one ping. */
     isDatabaseUp() {
-        this.#ping ??= this.connection.db
-            .command({ ping: 1 }, { timeoutMS: PING_TIMEOUT_MS })
+        this.#ping ??= giveUpAfter(PING_TIMEOUT_MS, this.connection.db.command({ ping: 1 }))
             .then(
                 () => true,
                 () => false,

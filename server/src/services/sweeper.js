@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@mayfly/protocol/limits';
 import { Injectable } from '@nestjs/common';
 
+import { giveUpAfter } from '../database/outage.js';
 import { logFailure } from '../logger.js';
 
 const SWEEP_EVERY_MS = MINUTE_MS;
+// One that takes longer may be stuck, so the next no longer waits for it.
+const LONGEST_SWEEP_MS = 10 * MINUTE_MS;
 
 /** Runs what time, or a crash, leaves to do. Every process sweeps, so tasks must bear overlap. */
 @Injectable()
@@ -32,9 +35,11 @@ export class Sweeper {
 
     onApplicationBootstrap() {
         this.#timer = setInterval(() => {
-            this.#sweeping ??= this.sweep().then(() => {
-                this.#sweeping = null;
-            });
+            this.#sweeping ??= giveUpAfter(LONGEST_SWEEP_MS, this.sweep())
+                .catch((error) => logFailure('A sweep did not finish', error))
+                .finally(() => {
+                    this.#sweeping = null;
+                });
         }, SWEEP_EVERY_MS).unref();
     }
 

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database.js';
+import { watchForRestart } from '../database/durability.js';
 import { AccountsService } from './accounts.service.js';
 import { Clock } from './clock.js';
 import { DevicesService } from './devices.service.js';
@@ -56,7 +57,15 @@ export class SyncService {
         this.#fields.set(name, valueFor);
     }
 
+    /** A device erases keys on the word of a page, so a crash must not be able to take it back. */
     async page(caller, query) {
+        const hasRestarted = watchForRestart(this.database.connection.getClient());
+        const page = await this.#read(caller, query);
+        await this.devices.noteSeen(caller);
+        return hasRestarted() ? this.page(caller, query) : page;
+    }
+
+    async #read(caller, query) {
         const since = readCursor(query, 'since');
         const after = readCursor(query, 'after');
         const page = emptyPage();
@@ -68,8 +77,6 @@ export class SyncService {
             startedAt: progress.startedAt,
         });
         const stop = await this.#fill(page, sections, progress);
-        // A device erases keys on the word of this page, so a crash must not be able to take it back.
-        await this.devices.noteSeen(caller);
         const { startedAt, isPremium } = progress;
         return stop
             ? { ...page, next: writeCursor({ ...progress, ...stop }) }
