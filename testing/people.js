@@ -35,7 +35,7 @@ export const until = (store, predicate, patienceMs = PATIENCE_MS) =>
     });
 
 /** For what no store announces. It looks only after work that is under way has had a turn. */
-const poll = async (isDone) => {
+export const poll = async (isDone) => {
     const gaveUp = new Error(`Gave up waiting for ${isDone}`);
     const deadline = performance.now() + PATIENCE_MS;
     do {

@@ -137,6 +137,9 @@ export const createKeyring = (life, { connection, onMoreSpent }) => {
                     : { [`key:${keyId}`]: null },
             ),
 
+        /** The server hears of it with the next upload. */
+        eraseSpent,
+
         takeStock: async (page) => {
             await eraseSpent(page.spentKeyIds);
             spareKeyId = page.spareKeyId;

@@ -108,10 +108,9 @@ export const createSync = (life, { connection, directory, mailbox, keyring }) =>
         }
     };
 
-    // The sync names the message's key as spent.
-    const onEnded = ({ messageId }) => {
+    const onEnded = ({ messageId, spentKeyIds }) => {
         mailbox.end([messageId]);
-        soon();
+        return keyring.eraseSpent(spentKeyIds);
     };
 
     connection.onHint(HINTS.messageNew, onMessage);

@@ -38,9 +38,7 @@ export class MessageHints {
             (slot, index) =>
                 !isLive(slot) && isLive(before.slots[index]) && slot.deviceId !== actingDeviceId,
         );
-        if (lost.length) {
-            this.#lost(after, lost);
-        }
+        lost.forEach((slot) => this.#lost(after, slot));
         if (changedForSender(before, after)) {
             this.status(after);
         }
@@ -79,13 +77,12 @@ export class MessageHints {
         });
     }
 
-    #lost({ _id: messageId, status, senderId }, slots) {
-        if (status === 'retracted') {
-            this.notifier.toDevices(deviceIdsOf(slots), HINTS.messageRetracted, { messageId });
-        } else {
-            const recipients = slots.filter(({ userId }) => userId !== senderId);
-            this.notifier.toDevices(deviceIdsOf(recipients), HINTS.messageGone, { messageId });
-        }
-        this.notifier.syncDevices(deviceIdsOf(slots));
+    /** Names the key to erase, which spares each of a person's other devices a sync for every read. */
+    #lost({ _id: messageId, status }, { deviceId, keyId, spare }) {
+        const event = status === 'retracted' ? HINTS.messageRetracted : HINTS.messageGone;
+        this.notifier.toDevices([deviceId], event, {
+            messageId,
+            spentKeyIds: spare ? [] : [keyId],
+        });
     }
 }

@@ -143,6 +143,16 @@ test('a screenshot is told once, live and to a sender who was away', async () =>
 });
 
 describe('several devices', () => {
+    test('a device is not told to erase its spare key when one of its messages is read elsewhere', async () => {
+        const { sender, recipient, conversationId } = await newPair(server);
+        const desktop = await signUp(server, { email: recipient.email, keys: 0 });
+        const { id } = await sender.send(conversationId);
+        await must(recipient.read(id));
+        expect(await desktop.heard(HINTS.messageGone)).toMatchObject([
+            { messageId: id, spentKeyIds: [] },
+        ]);
+    });
+
     test("reading on one ends the others' envelopes, and counts once", async () => {
         const { sender, recipient, conversationId } = await newPair(server);
         const desktop = await signUp(server, { email: recipient.email });
@@ -150,7 +160,9 @@ describe('several devices', () => {
         const { cursor } = await desktop.sync();
         await must(recipient.read(id));
 
-        expect(await desktop.heard(HINTS.messageGone)).toMatchObject([{ messageId: id }]);
+        expect(await desktop.heard(HINTS.messageGone)).toMatchObject([
+            { messageId: id, spentKeyIds: [envelopes[1].keyId] },
+        ]);
         expect(await desktop.read(id)).toEqual(refusal('gone'));
         expect(await desktop.sync(cursor)).toMatchObject({
             messages: [],

@@ -1,8 +1,9 @@
 import { HOUR_MS, MAX_DEVICES } from '@mayfly/protocol/limits';
 
-import { createClient } from '../../../../testing/people.js';
+import { createClient, poll } from '../../../../testing/people.js';
 import { setUpWorld } from '../../../../testing/world.js';
-import { dumpDatabase, storedContent } from '../../../../testing/wire-storage.js';
+import { dumpDatabase, setPlan, storedContent } from '../../../../testing/wire-storage.js';
+import { offline } from '../failures.js';
 import { selectMe, selectPerson } from '../views/people.js';
 
 const world = setUpWorld();
@@ -46,6 +47,35 @@ test('reading on one device removes the bubble and the key on another that was o
     expect(desktop.storage().secrets).not.toHaveProperty([key]);
     expect(sender.message(id)).toMatchObject({ readCount: 1, recipientCount: 1 });
 });
+
+test.each(['read', 'retract'])(
+    'a %s makes the other devices erase their keys at once, without a call',
+    async (ending) => {
+        const { sender, recipient, desktop, chat } = await withTwoDevices();
+        const sendersDesktop = await world.addDevice(sender, { platform: 'desktop' });
+        const others = [desktop, sendersDesktop];
+        await setPlan(world.server, sender.id);
+        await Promise.all([sender, ...others].map((device) => device.settle()));
+        await sender.acceptNewDevices();
+        const id = await sender.send(chat, 'Once');
+        await Promise.all([recipient, ...others].map((device) => device.receive(id)));
+        const { envelopes } = await storedContent(world.server, id);
+        const holdsKey = (device) =>
+            envelopes.some(({ keyId }) => device.storage().secrets[`key:${keyId}`]);
+        expect(others.map(holdsKey)).toEqual([true, true]);
+        for (const { line } of others) {
+            line.intercept = () => Promise.reject(offline());
+        }
+
+        await (ending === 'read' ? recipient.read(id) : sender.messenger.outbox.retract(id));
+
+        await poll(() => !others.some(holdsKey));
+        expect(desktop.message(id)).toBeUndefined();
+        expect(
+            await sendersDesktop.receive(id, ({ status }) => status !== 'delivered'),
+        ).toMatchObject({ envelope: 'none' });
+    },
+);
 
 test("the sender's other device opens its copy once, and that is not a read", async () => {
     const { sender: other, recipient: phone, desktop, chat } = await withTwoDevices();
