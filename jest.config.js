@@ -42,5 +42,6 @@ export default {
     projects: [node, ...phoneProjects],
     globalSetup: '<rootDir>/testing/jest-setup.js',
     globalTeardown: '<rootDir>/testing/jest-teardown.js',
+    testSequencer: '<rootDir>/testing/jest-sequencer.cjs',
     testTimeout: 60_000,
 };

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { npm } from './npm.js';
 import { ROOT } from './paths.cjs';
+import { compilerEnv } from './processes.js';
 
 const EXPO_ENV = {
     EXPO_OFFLINE: '1',
@@ -26,7 +27,7 @@ export async function buildWebApp() {
     const client = join(ROOT, 'client');
     await npm(['exec', '--no', '--', 'expo', 'export', '--platform', 'web'], {
         cwd: client,
-        env: { ...process.env, ...EXPO_ENV },
+        env: { ...compilerEnv(), ...EXPO_ENV },
     });
     const names = await readdir(join(client, 'dist'), { recursive: true });
     const paths = names

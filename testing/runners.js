@@ -4,6 +4,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ROOT } from '../launcher/paths.cjs';
+import { compilerEnv } from '../launcher/processes.js';
 
 // Each worker has a server beside it, and memory runs short before cores do.
 const MAX_WORKERS = 4;
@@ -17,7 +18,7 @@ async function runTool(script, configure, count) {
     const { args, env } = configure(reportFile);
     const tool = spawn(process.execPath, [join(ROOT, 'node_modules', script), ...args], {
         cwd: ROOT,
-        env: { ...process.env, ...env },
+        env: { ...compilerEnv(), ...env },
         stdio: 'inherit',
     });
     const [code] = await once(tool, 'exit');
