@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_SEALED_BYTES, OCTET_STREAM } from '@mayfly/protocol/attachments';
 import { CALLS, HINTS } from '@mayfly/protocol/events';
 import { BlobStore } from '../server/src/services/blobs/blob-store.js';
@@ -11,6 +12,9 @@ import { startServer } from '../testing/server.js';
 import { tally } from '../testing/wire-suite.js';
 import { must, newEmail, request, signUp, times } from '../testing/wire.js';
 import { startCluster } from './cluster.js';
+
+// Ample for a reply that waits for nothing.
+const SILENCE_MS = 500;
 
 let cluster;
 beforeAll(async () => {
@@ -106,6 +110,18 @@ describe('across two processes', () => {
         const arrived = once(recipient.socket, HINTS.messageNew);
         const next = await sender.send(chat);
         expect(await arrived).toMatchObject([{ message: { id: next.id } }]);
+    });
+
+    test('a read is not answered until a majority has it', async () => {
+        const { sender, recipient, chat } = await pairAcrossProcesses();
+        const { id, body } = await sender.send(chat);
+        let reading;
+        const early = await cluster.replicaSet.withoutFollowers(() => {
+            reading = recipient.read(id);
+            return Promise.race([reading, sleep(SILENCE_MS, 'silence')]);
+        });
+        expect(early).toBe('silence');
+        expect(await reading).toMatchObject({ body });
     });
 
     test('a read outlives the primary that recorded it', async () => {

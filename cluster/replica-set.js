@@ -82,6 +82,14 @@ export async function startReplicaSet(folder) {
                 await sleep(POLL_MS);
             await killed.start();
         },
+        /** Runs `work` while the followers take no writes. */
+        async withoutFollowers(work) {
+            const primary = await settled();
+            const followers = members.filter((each) => each !== primary);
+            const tell = (command) => Promise.all(followers.map((each) => each.command(command)));
+            await tell({ fsync: 1, lock: true });
+            return work().finally(() => tell({ fsyncUnlock: 1 }));
+        },
         stop: () => Promise.all(members.map(({ mongod }) => mongod.stop())),
     };
 }
