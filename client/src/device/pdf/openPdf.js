@@ -1,6 +1,7 @@
-import { fetchData, getDocument, PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
+// The minified builds, which Metro gets through faster.
+import { fetchData, getDocument, PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.min.mjs';
 // Importing it makes pdf.js run in this page, so no worker script has to be served or allowed.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
 
 import { assetFactory } from './pdfAssets.js';
 

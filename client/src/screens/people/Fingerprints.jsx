@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { GUTTER } from '../parts/themes.js';
 
 // In points. Two fit side by side on the narrowest phone.
-const CODE_SIZE = 120;
+const CODE_SIZE = 104;
+const QUIET_ZONE = 8;
 const GROUPS_PER_LINE = /(\d+ \d+) /g;
 
 const Fingerprint = ({ owner, digits, testID }) => (
@@ -15,7 +16,7 @@ const Fingerprint = ({ owner, digits, testID }) => (
         </Text>
         {/* Black on white in every theme, or a scanner may not read it. */}
         <View accessible role="img" aria-label={`${owner}: QR code`} style={styles.code}>
-            <QRCode value={digits} size={CODE_SIZE} quietZone={10} />
+            <QRCode value={digits} size={CODE_SIZE} />
         </View>
         <Text selectable variant="bodyLarge" testID={testID} style={styles.digits}>
             {digits.replace(GROUPS_PER_LINE, '$1\n')}
@@ -47,6 +48,6 @@ const styles = StyleSheet.create({
     },
     fingerprint: { flex: 1, maxWidth: 220, alignItems: 'center', gap: 10 },
     owner: { maxWidth: '100%' },
-    code: { borderRadius: 8, overflow: 'hidden' },
+    code: { padding: QUIET_ZONE, borderRadius: 8, backgroundColor: 'white' },
     digits: { textAlign: 'center', fontVariant: ['tabular-nums'], letterSpacing: 1 },
 });
