@@ -6,7 +6,7 @@ import { claimActiveTab } from './device/activeTab';
 import { loadPorts } from './device/ports';
 import { log } from './logger';
 import { createMessenger } from './messaging/messenger';
-import { createNetwork } from './network/network';
+import { createNetwork, requireServerAt } from './network/network';
 import { Screens } from './screens/Screens';
 import { Startup } from './screens/start/Startup';
 import { DEFAULT_SERVER_URL } from './settings';
@@ -55,6 +55,7 @@ export const App = () => {
     }, [messenger]);
 
     const changeServer = async (url) => {
+        await requireServerAt(url);
         // A half-finished sign-in holds a token that the next server must not see.
         await messenger?.account.eraseThisDevice();
         await serverAddress.save(url);

@@ -3,6 +3,7 @@ import { Refusal } from '@mayfly/protocol/refusals';
 /** Failures that the device itself finds. They have the shape of the server's refusals. */
 const MESSAGES = {
     offline: "Can't reach the server. Check your connection and try again.",
+    no_server: 'No Mayfly server answered there. Check the address and your connection.',
     stopped: 'Mayfly has stopped on this device.',
     storage: "This device's storage could not be used. Free some space and try again.",
     secrets_lost: 'The system no longer has the keys for this device, so its messages are lost.',

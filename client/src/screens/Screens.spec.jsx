@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
+import { freePort } from '../../../launcher/processes.js';
 import { startServer } from '../../../testing/server.js';
 import { signIn, startDirect } from '../../../testing/people.js';
 import { setPlan } from '../../../testing/wire-storage.js';
@@ -50,6 +51,10 @@ test('from choosing a server to a group, verification and signing out', async ()
     await type('Server address', 'not an address');
     await tapText('Connect');
     await screen.findByText('Enter an address like mayfly.example.com.');
+    await type('Server address', `http://127.0.0.1:${await freePort()}`);
+    await tapText('Connect');
+    await screen.findByText(/^No Mayfly server answered there/);
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
     await type('Server address', server.url);
     await tapText('Connect');
     await screen.findByText(`Server: ${new URL(server.url).host}`);

@@ -5,7 +5,7 @@ import { explain } from './explain.js';
 import { useAction } from './useAction.js';
 
 // Refusals that are about what was typed, and so belong beside the field.
-const ABOUT_THE_VALUE = ['invalid', 'wrong_code'];
+const ABOUT_THE_VALUE = ['invalid', 'wrong_code', 'no_server'];
 
 /**
  * A form of one field, checked by the same `shape` that the server uses. Spread `props` on a Field.
