@@ -1,19 +1,24 @@
-// The built server, with a clock and a sweep that the parent process drives over IPC.
+// The built server, which the parent process starts, sweeps and moves through time over IPC.
 import { startServer } from '../server/dist/main.js';
 import { Clock } from '../server/dist/services/clock.js';
 import { Sweeper } from '../server/dist/services/sweeper.js';
 import { readSettings } from '../server/dist/settings.js';
 
-let clockOffsetMs = Number(process.argv[2]);
+let server;
+let clockOffsetMs = 0;
 Clock.prototype.now = () => new Date(Date.now() + clockOffsetMs);
 
-const { app, port, close } = await startServer(readSettings(process.env));
-
 const COMMANDS = {
+    start: async (env) => {
+        const asText = Object.entries(env).map(([name, value]) => [name, String(value)]);
+        server = await startServer(readSettings({ ...process.env, ...Object.fromEntries(asText) }));
+        return server.port;
+    },
+    close: () => server.close(),
     setClockOffset: (ms) => {
         clockOffsetMs = ms;
     },
-    sweep: () => app.get(Sweeper).sweep(),
+    sweep: () => server.app.get(Sweeper).sweep(),
     memory: () => {
         globalThis.gc();
         return process.memoryUsage();
@@ -23,7 +28,6 @@ const COMMANDS = {
 process.on('message', async ({ id, command, argument }) => {
     process.send({ id, result: await COMMANDS[command](argument) });
 });
-process.on('SIGTERM', () => close().then(() => process.exit()));
+process.on('SIGTERM', () => server.close().then(() => process.exit()));
 // Without this, a test run that is killed would leave its servers behind.
 process.on('disconnect', () => process.exit());
-process.send({ id: 'listening', result: port });

@@ -1,56 +1,27 @@
-import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import paths from './paths.cjs';
 
-// Node's own loader, because the phone presets would resolve the driver's browser build.
-const { MongoClient } = process
-    .getBuiltinModule('node:module')
-    .createRequire(paths.fromRoot('server/'))('mongodb');
+// Node's own loader: the phone presets would resolve the driver's browser build, and Jest would
+// forget the idle processes after each spec file.
+const load = process.getBuiltinModule('node:module').createRequire(paths.fromRoot('server/'));
+const { MongoClient } = load('mongodb');
+const { ServerProcess } = load(paths.fromRoot('testing/server-process.cjs'));
+
+// A benchmark measures a process from its start.
+const REUSES_PROCESSES = Boolean(process.env.JEST_WORKER_ID);
 
 const withDatabase = (url, name) => url.replace(/^(mongodb:\/\/[^/?]+)\/?[^?]*/, `$1/${name}`);
-
-const launch = ({ env, clockOffsetMs, execArgv, onOutput }) => {
-    const child = fork(paths.fromRoot('testing/server-entry.js'), [String(clockOffsetMs)], {
-        env,
-        execArgv: ['--expose-gc', ...execArgv],
-        silent: true,
-    });
-    child.stdout.on('data', onOutput);
-    child.stderr.on('data', onOutput);
-    const closed = once(child, 'close');
-    const waiting = new Map();
-    child.on('message', ({ id, result }) => waiting.get(id)(result));
-    const replyTo = (id) =>
-        new Promise((resolve, reject) => {
-            waiting.set(id, resolve);
-            closed.then(() => reject(new Error('The server has exited.')), reject);
-        });
-    return {
-        pid: child.pid,
-        listening: replyTo('listening'),
-        ask: (command, argument) => {
-            const id = randomUUID();
-            child.send({ id, command, argument }, () => {});
-            return replyTo(id);
-        },
-        end: async (signal) => {
-            child.kill(signal);
-            await closed;
-        },
-    };
-};
 
 /**
  * The real, built server in a child process, on a fresh database of the mongod at
  * TEST_MONGODB_URL. For a second process on one database, pass the first one's `mongodbUrl` as
  * `env.MONGODB_URL`; each process has its own clock.
  */
-export const startServer = async ({ env = {}, execArgv = [] } = {}) => {
+export const startServer = async ({ env = {} } = {}) => {
     const ownsDatabase = !env.MONGODB_URL;
     if (ownsDatabase && !process.env.TEST_MONGODB_URL) {
         throw new Error('TEST_MONGODB_URL is not set. Run this through the test runner.');
@@ -65,34 +36,34 @@ export const startServer = async ({ env = {}, execArgv = [] } = {}) => {
     let running = null;
 
     const start = async () => {
-        const { PATH, HOME, TMPDIR } = process.env;
-        running = launch({
-            env: {
-                PATH,
-                HOME,
-                TMPDIR,
+        running = ServerProcess.take((chunk) => {
+            output += chunk;
+        });
+        try {
+            await running.ask('setClockOffset', clockOffsetMs);
+            port = await running.ask('start', {
                 ...env,
                 MONGODB_URL: mongodbUrl,
                 DATA_DIR: dataDir,
                 PORT: port,
-            },
-            clockOffsetMs,
-            execArgv,
-            onOutput: (chunk) => {
-                output += chunk;
-            },
-        });
-        port = await running.listening.catch(() => {
+            });
+        } catch {
+            running = null;
             throw new Error(`The server did not start:\n${output}`);
-        });
+        }
     };
-    const end = async (signal) => {
+    const kill = async (signal = 'SIGKILL') => {
         const ending = running;
         running = null;
-        await ending?.end(signal);
+        await ending?.kill(signal);
     };
     const stop = async () => {
-        await end('SIGKILL');
+        // Another's database may be down or gone by now, and closing would wait for it.
+        if (REUSES_PROCESSES && ownsDatabase) {
+            await running?.release();
+            running = null;
+        }
+        await kill();
         if (ownsDatabase) {
             await mongo.db().dropDatabase();
         }
@@ -129,10 +100,10 @@ export const startServer = async ({ env = {}, execArgv = [] } = {}) => {
         memory: () => running.ask('memory'),
         /** All that the server has logged, over every restart. */
         output: () => output,
-        kill: (signal = 'SIGKILL') => end(signal),
+        kill,
         /** Kills the server if it is running, and starts it on the same port and database. */
         restart: async () => {
-            await end('SIGKILL');
+            await kill();
             await start();
         },
         stop,
