@@ -3,43 +3,27 @@ import { test as base, expect } from '@playwright/test';
 import { signIn, stopEveryone } from '../testing/people.js';
 import { startServer } from '../testing/server.js';
 import { newAddress, Person } from './person.js';
+import { Profiles } from './profiles.js';
 
 export { expect };
 
-/** Collects what must never happen in any page of `context`. */
-const watch = async (context, faults) => {
-    context.on('weberror', (failure) => faults.push(failure.error().stack));
-    await context.exposeFunction('reportViolation', (what) => faults.push(`CSP: ${what}`));
-    await context.addInitScript(() =>
-        document.addEventListener('securitypolicyviolation', (event) =>
-            window.reportViolation(
-                `${event.violatedDirective} ${event.blockedURI} at ${event.sourceFile}:${event.lineNumber}:${event.columnNumber}`,
-            ),
-        ),
-    );
-};
-
-/** Makes people on `server`. `end` closes them all, and resolves to the faults that their pages had. */
-export const gather = (browser, server, defaults = {}) => {
-    const contexts = [];
-    const faults = [];
-
-    /** A new browser profile at Welcome. Other options go to Playwright's `newContext`. */
-    const arrive = async ({ name, email, url = server.url, ...options } = {}) => {
-        const context = await browser.newContext({ ...defaults, ...options });
-        contexts.push(context);
-        await watch(context, faults);
-        const person = new Person(await context.newPage(), { name, email });
+const peopleIn = (profiles, server, { borrows } = {}) => {
+    const visit = async (opening, url, identity) => {
+        const person = new Person(await opening, identity);
         await person.page.goto(url);
         return person;
     };
 
     const people = {
-        arrive,
+        /** A new browser profile at Welcome. Other options go to Playwright's `newContext`. */
+        arrive: ({ name, email, url = server.url, ...options } = {}) =>
+            visit(profiles.open(options), url, { name, email }),
 
         /** Someone in the Inbox. With another's `email`, it is that person's next device. */
-        signIn: async (options) => {
-            const person = await arrive(options);
+        signIn: async ({ name, email, ...options } = {}) => {
+            const isOrdinary = Object.keys(options).length === 0;
+            const opening = borrows && isOrdinary ? profiles.borrow() : profiles.open(options);
+            const person = await visit(opening, server.url, { name, email });
             await person.signIn();
             return person;
         },
@@ -58,14 +42,17 @@ export const gather = (browser, server, defaults = {}) => {
         /** The real client with no screens, for someone whose screen the test does not look at. */
         headless: (options) => signIn(server, { email: newAddress(), ...options }),
 
-        end: async () => {
+        end: () => {
             stopEveryone();
-            await Promise.all(contexts.map((context) => context.close()));
-            return faults;
+            return profiles.release();
         },
     };
     return people;
 };
+
+/** Makes people on `server`. `end` closes them all, and resolves to the faults that their pages had. */
+export const gather = (browser, server, defaults) =>
+    peopleIn(new Profiles(browser, server.url, defaults), server);
 
 /** Playwright's `test`, with a real `server` and `people`. Any page error or CSP violation fails it. */
 export const test = base.extend({
@@ -80,8 +67,13 @@ export const test = base.extend({
         { scope: 'worker' },
     ],
 
-    people: async ({ browser, server }, use) => {
-        const people = gather(browser, server);
+    profiles: [
+        ({ browser, server }, use) => use(new Profiles(browser, server.url)),
+        { scope: 'worker' },
+    ],
+
+    people: async ({ profiles, server }, use) => {
+        const people = peopleIn(profiles, server, { borrows: true });
         await use(people);
         expect(await people.end()).toEqual([]);
     },

@@ -13,6 +13,8 @@ const UNWANTED_FEATURES = [
     // Each new window would load two hidden pages for its address bar, at over a second of CPU.
     'WebUIOmniboxPopup',
     'WebUIOmniboxAimPopup',
+    // Each new profile would start a second renderer, in case it is needed.
+    'SpareRendererForSitePerProcess',
     // These reach for the network.
     'AimEnabled',
     'MediaRouter',
