@@ -13,6 +13,8 @@ const ESM_PACKAGES = [
     'dom-serializer',
 ].join('|');
 
+const EXPORT_SPEC = '<rootDir>/client/export.spec.js';
+
 /** Rules, formats and the server, driven from Node. Screens run in the client's own projects. */
 export const node = {
     displayName: 'node',
@@ -22,6 +24,7 @@ export const node = {
         '/node_modules/',
         '/dist/',
         '<rootDir>/(acceptance|cluster|packaging)/',
+        EXPORT_SPEC,
     ],
     transform: {
         '\\.js$': [
@@ -38,8 +41,16 @@ export const node = {
     sandboxInjectedGlobals: ['Math', 'Float64Array'],
 };
 
+// It takes minutes of CPU, so it has a command of its own.
+const phoneBundles = {
+    ...node,
+    displayName: 'export',
+    testMatch: [EXPORT_SPEC],
+    testPathIgnorePatterns: [],
+};
+
 export default {
-    projects: [node, ...phoneProjects],
+    projects: [node, ...phoneProjects, phoneBundles],
     globalSetup: '<rootDir>/testing/jest-setup.js',
     globalTeardown: '<rootDir>/testing/jest-teardown.js',
     testSequencer: '<rootDir>/testing/jest-sequencer.cjs',

@@ -1,7 +1,7 @@
 const { default: Sequencer } = require('@jest/test-sequencer');
 
 // With no timings from an earlier run Jest goes by file size, and would start these last.
-const SHORT_BUT_SLOW = /(export|soak|durability)\.spec\.js$/;
+const SHORT_BUT_SLOW = /(soak|durability|restore)\.spec\.js$/;
 
 const isSlow = ({ path }) => SHORT_BUT_SLOW.test(path);
 

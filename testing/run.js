@@ -1,5 +1,5 @@
-// `npm test`, `npm run test:cluster` and `npm run test:package`. Each does all its own set-up, so
-// nothing that this file loads before `install` may import a package.
+// `npm test` and each `npm run test:…`. Each does all its own set-up, so nothing that this file
+// loads before `install` may import a package.
 import { build } from '../launcher/build.js';
 import { runCommand } from '../launcher/failure.js';
 import { install } from '../launcher/install.js';
@@ -11,7 +11,16 @@ import { eslint, jest, playwright, prettier } from './runners.js';
 const SUITES = {
     main: {
         prepare: [findMongod, installBrowser, build],
-        stages: { ESLint: eslint, Prettier: prettier, Jest: jest, Playwright: playwright },
+        stages: {
+            ESLint: eslint,
+            Prettier: prettier,
+            Jest: () => jest(['--ignoreProjects=export']),
+            Playwright: playwright,
+        },
+    },
+    export: {
+        prepare: [findMongod],
+        stages: { Export: () => jest(['--selectProjects=export']) },
     },
     cluster: {
         prepare: [findMongod],

@@ -42,6 +42,8 @@ const phoneProject = (platform) => {
         },
         transformIgnorePatterns: [
             `/node_modules/(?!(${UNCOMPILED.join('|')})/)`,
+            // Several of those packages also ship a build that Node runs as it is.
+            '/lib/commonjs/.*\\.js$',
             ...preset.transformIgnorePatterns.slice(1),
         ],
         // Its React Native build needs XMLHttpRequest.
