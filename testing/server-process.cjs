@@ -6,6 +6,9 @@ const path = require('node:path');
 // Loading the server costs more than most specs do, so a process that has closed one starts the next.
 const idle = [];
 
+const ignore = () => {};
+const exited = () => new Error('The server has exited.');
+
 /** A child process that runs one server at a time, through the commands of server-entry.js. */
 class ServerProcess {
     #child;
@@ -24,7 +27,11 @@ class ServerProcess {
             stream.on('data', (chunk) => this.#onOutput(chunk));
         }
         this.#closed = once(this.#child, 'close');
-        this.#child.on('message', ({ id, result }) => this.#waiting.get(id)(result));
+        this.#child.on('close', () => this.#waiting.forEach(({ reject }) => reject(exited())));
+        this.#child.on('message', ({ id, result }) => {
+            this.#waiting.get(id).resolve(result);
+            this.#waiting.delete(id);
+        });
         this.pid = this.#child.pid;
     }
 
@@ -37,10 +44,9 @@ class ServerProcess {
 
     ask(command, argument) {
         const id = randomUUID();
-        this.#child.send({ id, command, argument }, () => {});
         return new Promise((resolve, reject) => {
-            this.#waiting.set(id, resolve);
-            this.#closed.then(() => reject(new Error('The server has exited.')), reject);
+            this.#waiting.set(id, { resolve, reject });
+            this.#child.send({ id, command, argument }, (error) => error && reject(exited()));
         });
     }
 
@@ -53,6 +59,7 @@ class ServerProcess {
     async release() {
         await this.ask('close');
         this.#handles().forEach((handle) => handle.unref());
+        this.#onOutput = ignore;
         idle.push(this);
     }
 
