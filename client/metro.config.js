@@ -13,7 +13,7 @@ config.cacheVersion = __dirname;
 // Metro's default leaves one of two cores idle, which doubles a first build.
 config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()));
 
-// These two passes take a third of a first build, and save 4% of the download.
+// These two passes take a quarter of a first build, and save 4% of the download.
 config.transformer.minifierConfig.compress = false;
 config.transformer.optimizationSizeLimit = 0;
 
